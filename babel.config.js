@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod ships `export * as`, which React Native's preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // Has to stay last.
+    'react-native-worklets/plugin',
+  ],
+};
