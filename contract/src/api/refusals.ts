@@ -20,7 +20,6 @@ export const refusalCodeSchema = z.enum([
   'productNotFound',
 
   'caseExists',
-  'caseNumberTaken',
   'manualOnly',
   'nothingOwed',
   'windowClosed',

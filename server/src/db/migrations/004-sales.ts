@@ -1,0 +1,69 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table sales (
+      seller_id uuid not null references sellers on delete cascade,
+      order_ref text not null,
+      sku text not null,
+      asin text not null,
+      market text not null,
+      sold_at timestamptz not null,
+      sold_on date not null,
+      units integer not null check (units >= 1),
+
+      -- As the order states it.
+      updated_at timestamptz not null,
+      is_business boolean not null,
+      order_gross numeric,
+      order_vat numeric,
+      order_extras numeric not null,
+
+      unit_fee_estimate numeric,
+      estimate_asked_at timestamptz,
+
+      -- Worked out from the order, its postings, the estimate and the purchases.
+      revenue_gross numeric(24, 10),
+      revenue_net numeric(24, 10),
+      fees numeric(24, 10),
+      unposted_units integer not null,
+      unit_cost numeric(24, 10),
+
+      announced boolean not null,
+      primary key (seller_id, order_ref, sku)
+    );
+    create index on sales (seller_id, sold_at);
+    create index on sales (seller_id, asin, sold_at);
+    create index on sales (seller_id, asin) include (units, sold_on) where unit_cost is null;
+    create index on sales (seller_id, sold_at) where unposted_units > 0;
+    create index on sales (seller_id) where not announced;
+    create index on sales (seller_id) where order_vat is not null;
+
+    -- Keeps a report that is older than the cancellation from bringing a sale back.
+    create table cancellations (
+      seller_id uuid not null references sellers on delete cascade,
+      order_ref text not null,
+      sku text not null,
+      primary key (seller_id, order_ref, sku)
+    );
+
+    create table postings (
+      seller_id uuid not null references sellers on delete cascade,
+      transaction_ref text not null,
+      position integer not null,
+      kind text not null,
+      order_ref text not null,
+      sku text not null,
+      market text not null,
+      posted_at timestamptz not null,
+      units integer not null,
+      gross numeric not null,
+      item_gross numeric not null,
+      vat numeric,
+      fees numeric not null,
+      primary key (seller_id, transaction_ref, position)
+    );
+    create index on postings (seller_id, order_ref);
+    create index on postings (seller_id, posted_at) where kind = 'refund';
+  `.execute(db);
+}
