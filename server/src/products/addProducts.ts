@@ -1,0 +1,36 @@
+import { chunk, sortBy, uniqBy } from 'es-toolkit';
+import type { Database } from '../db/database.ts';
+import { BATCH_SIZE } from '../db/rows.ts';
+
+interface Mention {
+  asin: string;
+  sku: string;
+  title: string;
+}
+
+/** Makes a product of every ASIN that an order, a listing or a report mentions for the first time. */
+export async function addProducts(
+  db: Database,
+  sellerId: string,
+  mentions: Mention[],
+): Promise<void> {
+  // In one order, so that two syncs cannot wait for each other.
+  const products = sortBy(
+    uniqBy(mentions, mention => mention.asin),
+    ['asin'],
+  );
+  for (const batch of chunk(products, BATCH_SIZE)) {
+    await db
+      .insertInto('products')
+      .values(
+        batch.map(({ asin, sku, title }) => ({
+          sellerId,
+          asin,
+          title,
+          skus: sku,
+        })),
+      )
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+}
