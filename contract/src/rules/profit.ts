@@ -1,5 +1,7 @@
 import Big, { type BigSource } from 'big.js';
 
+const RELIABLE_PLACES = 7;
+
 export interface Outcome {
   profit: string;
   /** Per cent of net revenue; null when there is no revenue. */
@@ -47,6 +49,11 @@ export function sumOf(amounts: BigSource[]): Big {
   return amounts.reduce<Big>((sum, amount) => sum.plus(amount), Big(0));
 }
 
+/** Thirds that were cut off add up to 0.99999…, which must not decide a cent. */
+function withoutResidue(amount: Big): Big {
+  return amount.round(RELIABLE_PLACES, Big.roundHalfUp);
+}
+
 function percentOf(part: Big, whole: Big): string | null {
   return whole.eq(0) ? null : toCents(part.times(100).div(whole));
 }
@@ -58,7 +65,7 @@ export function outcomeOf(
 ): Outcome {
   const profit = Big(netRevenue).minus(fees).minus(cost);
   return {
-    profit: toCents(profit),
+    profit: toCents(withoutResidue(profit)),
     margin: percentOf(profit, Big(netRevenue)),
     roi: percentOf(profit, Big(cost)),
   };
@@ -88,5 +95,6 @@ export function breakEvenPrice(
   if (net.lt(0)) {
     return null;
   }
-  return grossOf(net, purchaseVatRate).toFixed(2, Big.roundDown);
+  const gross = withoutResidue(grossOf(net, purchaseVatRate));
+  return gross.toFixed(2, Big.roundDown);
 }

@@ -11,6 +11,9 @@ export type TypedAmount =
 /** "1.299" is 1299 to a German and just under 1.30 to an Englishman. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** Only at either end: without its sign, "14€99" would be 1499. */
+const CURRENCY = /^\s*(€|euro?)|(€|euro?)\s*$/gi;
+
 /** Each captures the whole euros, then the decimals. */
 const SPELLINGS = [
   /^(\d*)(?:[.,](\d*))?$/,
@@ -26,7 +29,7 @@ function refuse(fault: AmountFault): TypedAmount {
 /** Reads a price as people type it: "14,99", "14.99", "1.299,00 €", "5,-". */
 export function readTypedAmount(input: string): TypedAmount {
   const text = input
-    .replace(/€|euro?/gi, '')
+    .replace(CURRENCY, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/[.,][-–]$/, ',00');
