@@ -5,7 +5,7 @@ import { breakdownSchema, readBreakdowns } from './breakdowns.ts';
 import { expectEuros, listField, required, timeField } from './fields.ts';
 import { marketOf } from './marketplaces.ts';
 import type { SaleKey } from './orderLine.ts';
-import { hasFault } from './transport/amazonError.ts';
+import { AmazonError, hasFault } from './transport/amazonError.ts';
 import type { AmazonClient } from './transport/client.ts';
 import { eachPage } from './transport/paging.ts';
 
@@ -105,6 +105,10 @@ function postingsOf(transaction: Transaction): Posting[] {
     const quantity = product?.quantityShipped ?? (kind === 'refund' ? 0 : null);
     required(item.breakdowns[0], `the amounts in ${where}`);
     const { gross, itemGross, vat, fees } = readBreakdowns(item.breakdowns);
+    // A price under a name that we do not know would count as a negative fee.
+    if (kind === 'sale' && fees.lt(0) && gross.eq(vat)) {
+      throw new AmazonError('unreadable', `Found no price in ${where}`);
+    }
     return {
       transactionRef,
       position,

@@ -68,6 +68,14 @@ function addKnown(first: string | null, second: string | null): string | null {
     : toCents(Big(first).plus(second));
 }
 
+function combinedVat(first: OrderLine, second: OrderLine): string | null {
+  // A free line states no VAT, and takes nothing from the other's.
+  if (first.orderGross === '0.00' || second.orderGross === '0.00') {
+    return first.orderVat ?? second.orderVat;
+  }
+  return addKnown(first.orderVat, second.orderVat);
+}
+
 function combine(first: OrderLine, second: OrderLine): OrderLine {
   // A cancelled line can still show a price.
   if (first.units === 0 || second.units === 0) {
@@ -77,7 +85,7 @@ function combine(first: OrderLine, second: OrderLine): OrderLine {
     ...first,
     units: first.units + second.units,
     orderGross: addKnown(first.orderGross, second.orderGross),
-    orderVat: addKnown(first.orderVat, second.orderVat),
+    orderVat: combinedVat(first, second),
     orderExtras: toCents(Big(first.orderExtras).plus(second.orderExtras)),
   };
 }

@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { loadSeller } from '../account/seller.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
+import { isHistoryComplete } from '../sales/history.ts';
 import type { TimeSpan } from '../time.ts';
 import { resolvePeriod } from './period.ts';
 import { readPeriodFigures } from './periodFigures.ts';
@@ -68,15 +69,14 @@ export async function readOverview(
   query: OverviewQuery,
 ): Promise<Overview> {
   const { market } = query;
-  const period = resolvePeriod(
-    query,
-    await loadSeller(db, sellerId),
-    clock.now(),
-  );
+  const seller = await loadSeller(db, sellerId);
+  const period = resolvePeriod(query, seller, clock.now());
   const isImported = period.missingBefore === null;
+  // A refund of today can belong to a sale that the import has not reached.
+  const knowsRefunds = isImported && isHistoryComplete(seller);
   const [figures, refunds, reimbursements] = await Promise.all([
     readPeriodFigures(db, { sellerId, market }, period),
-    isImported ? refundsIn(db, sellerId, period.span, market) : null,
+    knowsRefunds ? refundsIn(db, sellerId, period.span, market) : null,
     isImported && !market ? reimbursementsIn(db, sellerId, period.span) : null,
   ]);
   return { ...figures, refunds, reimbursements };

@@ -39,7 +39,7 @@ function firstAndLastDay(query: PeriodQuery, today: string): [string, string] {
 
 export function resolvePeriod(
   query: PeriodQuery,
-  { timeZone, historyFrom }: Seller,
+  { timeZone, historyFrom }: Pick<Seller, 'timeZone' | 'historyFrom'>,
   now: Date,
 ): Period {
   const [from, to] = firstAndLastDay(query, dayOf(now, timeZone));

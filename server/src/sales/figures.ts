@@ -43,19 +43,16 @@ export function figuresOf(
   vat: VatRule,
 ): SaleFigures {
   // Where Amazon states VAT otherwise, a business sale without any is reverse-charged: net already.
-  const mayBeNet = order.isBusiness && vat.amazonStatesVat;
-
-  function postedNet(posting: PostedMoney): Big {
-    if (posting.vat !== null || mayBeNet) {
-      return Big(posting.gross).minus(posting.vat ?? 0);
-    }
-    return netByOrder(posting.gross, order, vat.rate);
-  }
+  const isReverseCharged =
+    order.isBusiness && order.orderVat === null && vat.amazonStatesVat;
 
   function orderedNet(gross: Big): Big {
-    return mayBeNet && order.orderVat === null
-      ? gross
-      : netByOrder(gross, order, vat.rate);
+    return isReverseCharged ? gross : netByOrder(gross, order, vat.rate);
+  }
+
+  function postedNet(posting: PostedMoney): Big {
+    const gross = Big(posting.gross);
+    return posting.vat === null ? orderedNet(gross) : gross.minus(posting.vat);
   }
 
   const unpostedUnits = Math.max(

@@ -1,6 +1,6 @@
 import { loadSeller, updateSeller } from '../account/seller.ts';
 import { SETTLING_TIME } from '../amazon/fields.ts';
-import { fetchChangedOrders } from '../amazon/orders.ts';
+import { readChangedOrders } from '../amazon/orders.ts';
 import type { Routine } from '../jobs/routine.ts';
 import { earlier } from '../time.ts';
 import { storeOrderLines, syncPostings } from './store.ts';
@@ -14,17 +14,17 @@ export const ordersRoutine: Routine = {
   name: 'orders',
   lane: 'quick',
   every: { minutes: 5 },
+  // Amazon grants one call in three minutes; quicker retries would use up the burst.
+  retryAfter: { minutes: 5 },
   async run({ db, amazon, clock }, sellerId) {
     const { ordersReadTo, connectedAt } = await loadSeller(db, sellerId);
     const startedAt = clock.now();
-    const pages = fetchChangedOrders(
+    const readTo = await readChangedOrders(
       await amazon.clientFor(sellerId),
       earlier(ordersReadTo, ORDERS_OVERLAP),
+      lines => storeOrderLines(db, sellerId, lines, connectedAt),
     );
-    for await (const lines of pages) {
-      await storeOrderLines(db, sellerId, lines, connectedAt);
-    }
-    await updateSeller(db, sellerId, { ordersReadTo: startedAt });
+    await updateSeller(db, sellerId, { ordersReadTo: readTo ?? startedAt });
   },
 };
 

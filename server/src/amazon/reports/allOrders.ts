@@ -1,7 +1,7 @@
 import { MARKETS, sumOf, type Market } from '@margenfox/contract';
 import type Big from 'big.js';
 import { z } from 'zod';
-import { expectEuros } from '../fields.ts';
+import { expectEuros, required } from '../fields.ts';
 import { amazonDomain } from '../marketplaces.ts';
 import {
   orderMoney,
@@ -9,8 +9,11 @@ import {
   type OrderLine,
   type OrderMoney,
 } from '../orderLine.ts';
+import { AmazonError } from '../transport/amazonError.ts';
 import { amountCell, countCell, orEmpty, textCell, timeCell } from './cells.ts';
 import { defineReport } from './table.ts';
+
+const KNOWN_SALES_CHANNEL = /^(amazon\.[a-z.]+$|non-amazon)/;
 
 const money = orEmpty(amountCell);
 const word = z.string().toLowerCase();
@@ -28,9 +31,9 @@ const columns = z.object({
   'sales-channel': word,
   'is-business-order': word,
   'product-name': z.string(),
-  sku: textCell,
-  asin: textCell,
-  quantity: countCell,
+  sku: orEmpty(textCell),
+  asin: orEmpty(textCell),
+  quantity: orEmpty(countCell),
   currency: z.string().toUpperCase(),
   'item-price': money,
   'item-tax': money,
@@ -69,25 +72,49 @@ function moneyOf(market: Market, cells: Cells): OrderMoney {
   });
 }
 
+/** Undefined for an order that the seller ships, or that was placed elsewhere. */
+function fbaMarketOf(cells: Cells): Market | undefined {
+  if (!['amazon', 'afn'].includes(cells['fulfillment-channel'])) {
+    return undefined;
+  }
+  const channel = cells['sales-channel'];
+  // One of our markets under another name would lose all its sales unnoticed.
+  const earnsEuros = cells.currency === 'EUR' && cells['item-price']?.gt(0);
+  if (earnsEuros && !KNOWN_SALES_CHANNEL.test(channel)) {
+    throw new AmazonError(
+      'unreadable',
+      `Order ${cells['amazon-order-id']} has the unknown sales channel "${channel}"`,
+    );
+  }
+  return MARKETS.find(market => amazonDomain(market) === channel);
+}
+
 function toRow(cells: Cells): OrderLine | null {
-  const market = MARKETS.find(
-    candidate => amazonDomain(candidate) === cells['sales-channel'],
-  );
-  if (!market || !['amazon', 'afn'].includes(cells['fulfillment-channel'])) {
+  const market = fbaMarketOf(cells);
+  if (!market) {
     return null;
   }
   const isCancelled = [cells['order-status'], cells['item-status']].some(
     status => status.startsWith('cancel'),
   );
+  // No units would cancel the sale for good, though it may yet be shipped.
+  if (!isCancelled && cells.quantity === 0) {
+    return null;
+  }
+
+  const orderRef = cells['amazon-order-id'];
+  const asin = required(cells.asin, `an ASIN in order ${orderRef}`);
   return {
-    orderRef: cells['amazon-order-id'],
-    sku: cells.sku,
-    asin: cells.asin,
-    title: cells['product-name'] || cells.asin,
+    orderRef,
+    sku: required(cells.sku, `a SKU in order ${orderRef}`),
+    asin,
+    title: cells['product-name'] || asin,
     market,
     soldAt: cells['purchase-date'],
     updatedAt: cells['last-updated-date'],
-    units: isCancelled ? 0 : cells.quantity,
+    units: isCancelled
+      ? 0
+      : required(cells.quantity, `a quantity in order ${orderRef}`),
     isBusiness: cells['is-business-order'] === 'true',
     ...moneyOf(market, cells),
   };

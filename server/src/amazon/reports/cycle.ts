@@ -1,21 +1,28 @@
-import { PassThrough, pipeline, type Readable } from 'node:stream';
+import {
+  addAbortSignal,
+  PassThrough,
+  pipeline,
+  type Readable,
+} from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MIMEType } from 'node:util';
 import { createGunzip } from 'node:zlib';
+import type { Market } from '@margenfox/contract';
 import { noop } from 'es-toolkit';
 import iconv from 'iconv-lite';
 import { z } from 'zod';
 import type { TimeSpan } from '../../time.ts';
 import { required } from '../fields.ts';
+import { MARKETPLACE_IDS } from '../marketplaces.ts';
 import { AmazonError } from '../transport/amazonError.ts';
 import type { AmazonClient } from '../transport/client.ts';
 import { send } from '../transport/http.ts';
-import { MARKETPLACE_IDS } from '../marketplaces.ts';
-import type { Market } from '@margenfox/contract';
 import { readTable, type Report } from './table.ts';
 
 /** An hour, at the published pace. */
 const MAX_POLLS = 360;
+/** A request's own time-out ends with the headers, and a body can stall after them. */
+const MAX_DOWNLOAD_MS = 600_000;
 
 const statusSchema = z.object({
   processingStatus: z.string(),
@@ -79,7 +86,7 @@ async function downloadText(
     : new PassThrough();
   // A failure at any stage ends the last one, where the reader meets it.
   return pipeline(
-    data,
+    addAbortSignal(AbortSignal.timeout(MAX_DOWNLOAD_MS), data),
     unzip,
     iconv.decodeStream(charset),
     new PassThrough({ encoding: 'utf8' }),

@@ -35,6 +35,9 @@ async function requestTokens<Answer>(
   if (error === 'invalid_grant') {
     throw new AmazonError('consentRevoked', message);
   }
+  if (status === 429) {
+    throw new AmazonError('throttled', message);
+  }
   throw new AmazonError(status >= 500 ? 'unavailable' : 'refused', message);
 }
 
