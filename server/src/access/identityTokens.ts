@@ -47,6 +47,19 @@ const claimsSchema = z.object({
   email_verified: z.union([z.boolean(), z.stringbool()]).default(false),
 });
 
+/** With these codes the provider's keys could not be fetched. */
+const KEYS_UNAVAILABLE = [
+  errors.JOSEError.code,
+  errors.JWKSInvalid.code,
+  errors.JWKSTimeout.code,
+];
+
+function isTokensFault(error: unknown): boolean {
+  return (
+    error instanceof errors.JOSEError && !KEYS_UNAVAILABLE.includes(error.code)
+  );
+}
+
 async function verifyClaims(
   context: Context,
   provider: Provider,
@@ -63,9 +76,7 @@ async function verifyClaims(
     });
     return claimsSchema.parse(payload);
   } catch (error) {
-    throw error instanceof errors.JOSEError
-      ? new Refusal('identityRefused')
-      : error;
+    throw isTokensFault(error) ? new Refusal('identityRefused') : error;
   }
 }
 

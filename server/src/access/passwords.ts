@@ -99,6 +99,8 @@ export async function setPassword(
       .returning('id')
       .executeTakeFirstOrThrow();
     await endAllSessions(trx, user.id);
+    // Whoever held a lost phone can have linked an Apple or Google id of their own.
+    await trx.deleteFrom('identities').where('userId', '=', user.id).execute();
     return user.id;
   });
 }

@@ -63,3 +63,15 @@ export async function readMe(
     sellerAccount: sellerId ? await readSellerAccount(db, sellerId) : null,
   };
 }
+
+/** Only password links go by address; all else hangs on the user by a cascading key. */
+export async function deleteUser(db: Database, userId: string): Promise<void> {
+  await db.transaction().execute(async trx => {
+    const email = trx
+      .selectFrom('users')
+      .select('email')
+      .where('id', '=', userId);
+    await trx.deleteFrom('passwordLinks').where('email', '=', email).execute();
+    await trx.deleteFrom('users').where('id', '=', userId).execute();
+  });
+}

@@ -9,7 +9,7 @@ import { linkIdentity } from '../access/identities.ts';
 import type { Context } from '../context.ts';
 import type { App } from '../http/app.ts';
 import { ANY_USER } from '../http/guard.ts';
-import { readMe } from './me.ts';
+import { deleteUser, readMe } from './me.ts';
 
 export function accountRoutes(app: App, context: Context): void {
   const { db } = context;
@@ -49,8 +49,7 @@ export function accountRoutes(app: App, context: Context): void {
   );
 
   app.delete('/me', { config: ANY_USER }, async ({ caller }, reply) => {
-    // Every other table hangs on the user by a cascading key.
-    await db.deleteFrom('users').where('id', '=', caller.userId).execute();
+    await deleteUser(db, caller.userId);
     return reply.status(204).send();
   });
 }

@@ -2,13 +2,18 @@ import { sql } from 'kysely';
 import { IANAZone } from 'luxon';
 import type { Database } from '../db/database.ts';
 
-/** Days are cut both here and in SQL, so a zone has to be known to both. */
+/**
+ * Days are cut both here and in SQL, so a zone has to mean the same to both.
+ * PostgreSQL reads a name such as CET as a fixed offset, without summer time.
+ */
 async function zonesKnownToBoth(
   db: Database,
   names: string[],
 ): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
-    select name from pg_timezone_names where name = any(${names}) order by name
+    select name from pg_timezone_names
+    where name = any(${names}) and (name like '%/%' or name in ('UTC', 'GMT'))
+    order by name
   `.execute(db);
   return rows.map(row => row.name);
 }

@@ -15,7 +15,8 @@ import type { Texts } from './texts.ts';
 
 const MIN_PASSWORD_LENGTH = 10;
 
-const querystring = z.object({ token: z.string() });
+// Loose, so that the link's `lang` is kept.
+const querystring = z.looseObject({ token: z.string() });
 
 function addressPage(
   texts: Texts,

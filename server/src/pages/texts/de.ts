@@ -32,7 +32,7 @@ export const de = {
   }),
   setPassword: (email: string) => ({
     title: 'Passwort festlegen',
-    text: `Für ${email}. Angemeldete Geräte werden dabei abgemeldet.`,
+    text: `Für ${email}. Angemeldete Geräte werden dabei abgemeldet, Apple und Google getrennt.`,
   }),
   newPassword: (length: number) =>
     `Neues Passwort (mindestens ${length} Zeichen)`,

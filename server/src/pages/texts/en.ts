@@ -31,7 +31,7 @@ export const en: Texts = {
   }),
   setPassword: email => ({
     title: 'Set your password',
-    text: `For ${email}. Devices that are signed in will be signed out.`,
+    text: `For ${email}. Devices that are signed in will be signed out, and Apple and Google unlinked.`,
   }),
   newPassword: length => `New password (at least ${length} characters)`,
   passwordLength: (min, max) =>
