@@ -5,6 +5,8 @@ import { searchCatalog, type CatalogItem } from '../amazon/catalog.ts';
 import { AMAZON_BATCH_SIZE } from '../amazon/fields.ts';
 import type { AmazonClient } from '../amazon/transport/client.ts';
 import type { Routine } from '../jobs/routine.ts';
+import { requestRoutines } from '../jobs/schedule.ts';
+import { forgetNotFound } from '../quotes/matches.ts';
 
 /** Each ASIN as the first of these markets that has it describes it. */
 async function findItems(
@@ -59,6 +61,9 @@ export const catalogRoutine: Routine = {
           .where('asin', '=', asin)
           .execute();
       }
+      // A purchase can be waiting for one of these products to appear.
+      await forgetNotFound(db, sellerId);
+      await requestRoutines(db, sellerId, ['purchaseLookups']);
     }
   },
 };

@@ -28,6 +28,21 @@ async function updateStatuses(
   `.execute(trx);
 }
 
+/** Without a listing an offer is never read again, and would stand as it was for good. */
+async function dropUnlistedOffers(
+  trx: Transaction,
+  sellerId: string,
+): Promise<void> {
+  await sql`
+    delete from offers using products
+    where products.id = offers.product_id and products.seller_id = ${sellerId}
+      and not exists (
+        select from listings
+        where seller_id = ${sellerId} and asin = products.asin and market = offers.market
+      )
+  `.execute(trx);
+}
+
 export const listingsRoutine: Routine = {
   name: 'listings',
   lane: 'slow',
@@ -53,6 +68,7 @@ export const listingsRoutine: Routine = {
         listings.map(({ title, ...listing }) => ({ ...listing, sellerId })),
       );
       await updateStatuses(trx, sellerId);
+      await dropUnlistedOffers(trx, sellerId);
     });
   },
 };

@@ -1,4 +1,5 @@
 import type { NotNull } from 'kysely';
+import { hasFault } from '../amazon/transport/amazonError.ts';
 import type { Context } from '../context.ts';
 import type { Routine } from '../jobs/routine.ts';
 import { findMatches } from '../quotes/matches.ts';
@@ -52,7 +53,15 @@ export const purchaseLookupsRoutine: Routine = {
       .orderBy('editedAt', 'desc')
       .execute();
     for (const purchase of unmatched) {
-      await lookUp(context, sellerId, purchase.id, lookupKeyOf(purchase));
+      try {
+        await lookUp(context, sellerId, purchase.id, lookupKeyOf(purchase));
+      } catch (err) {
+        // One identifier that Amazon will not take must not hold up the rest.
+        if (!hasFault(err, 'refused')) {
+          throw err;
+        }
+        context.log.warn({ err, sellerId }, 'Could not look a purchase up');
+      }
     }
   },
 };

@@ -23,6 +23,7 @@ function findStored(
     .selectFrom('purchases')
     .selectAll()
     .where(eb => eb.and(key))
+    .forUpdate()
     .executeTakeFirst();
 }
 
@@ -86,7 +87,8 @@ async function save(
     ...entered,
     ...matchPurchase(input, matches ?? storedMatch(stored, input)),
     needsReview: false,
-    editedAt: editedAt ? new Date(editedAt) : now,
+    // A time in the future would void every edit made before it comes.
+    editedAt: editedAt && new Date(editedAt) < now ? new Date(editedAt) : now,
   };
   const replaced =
     replaces && replaces !== key.id
@@ -130,6 +132,18 @@ export async function createPurchase(
   });
 }
 
+/** A line under review has had no edit: its time is that of the import, by our clock. */
+function isSuperseded(
+  { editedAt }: PurchaseInput,
+  stored: StoredPurchase,
+): boolean {
+  return (
+    !stored.needsReview &&
+    editedAt !== undefined &&
+    new Date(editedAt) < stored.editedAt
+  );
+}
+
 /** Also confirms an imported line. Of two edits the one made last wins, whichever arrives last. */
 export async function updatePurchase(
   context: Context,
@@ -141,7 +155,7 @@ export async function updatePurchase(
     if (!stored || stored.deletedAt) {
       throw notFound();
     }
-    if (!input.editedAt || new Date(input.editedAt) >= stored.editedAt) {
+    if (!isSuperseded(input, stored)) {
       await save(trx, context.clock.now(), {
         key,
         input,

@@ -1,9 +1,11 @@
 import { MARKETS, type Market } from '@margenfox/contract';
 import { uniq, uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import { loadSeller } from '../account/seller.ts';
 import { searchCatalog } from '../amazon/catalog.ts';
 import type { AmazonClient } from '../amazon/transport/client.ts';
 import type { Context } from '../context.ts';
+import type { Database } from '../db/database.ts';
 import { incoming } from '../db/rows.ts';
 import type { CatalogMatch } from '../db/tables/products.ts';
 import { earlier } from '../time.ts';
@@ -84,4 +86,16 @@ export async function findMatches(
     )
     .execute();
   return matches;
+}
+
+/** Makes the next look-up ask again for what the catalogue did not have. */
+export async function forgetNotFound(
+  db: Database,
+  sellerId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('catalogLookups')
+    .where('sellerId', '=', sellerId)
+    .where(sql<boolean>`matches = '[]'`)
+    .execute();
 }
