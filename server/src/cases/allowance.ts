@@ -36,11 +36,32 @@ export function countAt(
   };
 }
 
-export async function readAllowance({
+/** Claims for findings that the desk has not got yet go out today, so a new day starts with them. */
+async function countLeftOver({
   trx,
   sellerId,
-  now,
-}: Claims): Promise<Automation & { count: Count }> {
+  hasDesk,
+}: Claims): Promise<number> {
+  if (!hasDesk) {
+    return 0;
+  }
+  const drafts = await trx
+    .selectFrom('cases')
+    .innerJoin('losses', 'losses.id', 'lossId')
+    .innerJoin('caseMessages', 'caseId', 'cases.id')
+    .select('cases.id')
+    .where('cases.sellerId', '=', sellerId)
+    .where('cases.state', '=', 'draft')
+    .where('losses.kind', '=', 'finding')
+    .where('handedOver', '=', false)
+    .execute();
+  return drafts.length;
+}
+
+export async function readAllowance(
+  claims: Claims,
+): Promise<Automation & { count: Count }> {
+  const { trx, sellerId, now } = claims;
   const { timeZone } = await loadSeller(trx, sellerId);
   const stored = await trx
     .selectFrom('automation')
@@ -48,6 +69,9 @@ export async function readAllowance({
     .where('sellerId', '=', sellerId)
     .executeTakeFirstOrThrow();
   const count = countAt(now, timeZone, stored);
+  if (count.countedDay !== stored.countedDay) {
+    count.used = await countLeftOver(claims);
+  }
   return {
     ...stored,
     count,
@@ -56,16 +80,31 @@ export async function readAllowance({
   };
 }
 
+async function saveCount(
+  { trx, sellerId }: Claims,
+  count: Count,
+): Promise<void> {
+  await trx
+    .updateTable('automation')
+    .set(count)
+    .where('sellerId', '=', sellerId)
+    .execute();
+}
+
+/** Call it before a hand-over, after which the left-over claims can no longer be counted. */
+export async function startTodaysCount(claims: Claims): Promise<void> {
+  const { count } = await readAllowance(claims);
+  if (count.used > 0) {
+    await saveCount(claims, count);
+  }
+}
+
 /** Uses up one of today's cases. Returns false if none is left. */
 export async function takeAllowance(claims: Claims): Promise<boolean> {
   const { count, dailyLimit } = await readAllowance(claims);
   if (count.used >= dailyLimit) {
     return false;
   }
-  await claims.trx
-    .updateTable('automation')
-    .set({ ...count, used: count.used + 1 })
-    .where('sellerId', '=', claims.sellerId)
-    .execute();
+  await saveCount(claims, { ...count, used: count.used + 1 });
   return true;
 }

@@ -1,10 +1,13 @@
+import { difference, sumBy } from 'es-toolkit';
 import type { Seller } from '../account/seller.ts';
+import { unitsPaidBy } from '../losses/payments.ts';
 import {
   checkedAtOf,
   DISPUTE_WINDOW,
   isCurrent,
   REPORT_LAG,
   windowOn,
+  type CheckTimes,
 } from '../losses/windows.ts';
 import { later, marketDayOf } from '../time.ts';
 import {
@@ -13,7 +16,7 @@ import {
   unsentMessage,
   type CaseFile,
 } from './caseFile.ts';
-import { moneyOf } from './money.ts';
+import { moneyOf, type CaseMoney } from './money.ts';
 import { standingOf } from './standing.ts';
 import { nextState } from './states.ts';
 
@@ -27,48 +30,83 @@ export type Assessment = ClaimFigures &
     'state' | 'standing' | 'reimbursed' | 'unitsInKind' | 'tooLow' | 'shortfall'
   >;
 
-/** Units follow the loss until the claim is filed. Prices are fixed at the hand-over, or as soon after as they are known. */
-function claimFiguresOf(file: CaseFile): ClaimFigures {
-  const { loss } = file;
-  const fixed = file.handedOverAt ? file : undefined;
-  const unitsAreFixed = file.externalCaseId !== null || loss.owedUnits === 0;
+/** Units follow the loss until the claim is filed. */
+function claimedUnitsOf(
+  file: CaseFile,
+): Pick<CaseFile, 'units' | 'earlierPayments'> {
+  const { loss, externalCaseId, units, earlierPayments } = file;
+  if (externalCaseId === null) {
+    return loss.owedUnits === 0
+      ? { units, earlierPayments }
+      : {
+          units: loss.owedUnits,
+          earlierPayments: loss.payments.map(payment => payment.ref),
+        };
+  }
+
+  // What was paid under the case's number before we knew it was claimed too.
+  const paidInCase = loss.payments.filter(
+    payment =>
+      payment.caseNumber === externalCaseId &&
+      earlierPayments.includes(payment.ref),
+  );
   return {
-    units: unitsAreFixed ? file.units : loss.owedUnits,
-    earlierPayments: unitsAreFixed
-      ? file.earlierPayments
-      : loss.payments.map(payment => payment.ref),
-    unitCost: fixed?.unitCost ?? loss.unitCost,
-    unitPayout: fixed?.unitPayout ?? loss.unitPayout,
+    units: units + sumBy(paidInCase, unitsPaidBy),
+    earlierPayments: difference(
+      earlierPayments,
+      paidInCase.map(payment => payment.ref),
+    ),
+  };
+}
+
+/** Prices are fixed at the hand-over, or as soon after as they are known. */
+function claimFiguresOf(file: CaseFile): ClaimFigures {
+  const fixed = file.handedOverAt ? file : undefined;
+  return {
+    ...claimedUnitsOf(file),
+    unitCost: fixed?.unitCost ?? file.loss.unitCost,
+    unitPayout: fixed?.unitPayout ?? file.loss.unitPayout,
+  };
+}
+
+export function moneyOfCase(
+  file: CaseFile,
+  now: Date,
+): CaseMoney & { canDispute: boolean } {
+  const { loss, externalCaseId } = file;
+  const payments = loss.payments.filter(
+    payment =>
+      externalCaseId !== null && !file.earlierPayments.includes(payment.ref),
+  );
+  const claim = {
+    ...file,
+    unitAsked: unitAskedOf(file),
+    owedUnits: loss.owedUnits,
+  };
+  return {
+    ...moneyOf(claim, payments),
+    canDispute: payments.some(
+      payment => now <= later(new Date(payment.at), DISPUTE_WINDOW),
+    ),
   };
 }
 
 /** Where a case stands, from the recorded facts alone. */
 export function assess(
   stored: CaseFile,
-  seller: Seller,
+  seller: CheckTimes & Pick<Seller, 'canReadCases'>,
   { now, hasDesk }: { now: Date; hasDesk: boolean },
 ): Assessment {
   const figures = claimFiguresOf(stored);
   const file = { ...stored, ...figures };
   const { loss, externalCaseId, amazonStatus } = file;
   const isFiled = externalCaseId !== null;
+  const unsent = unsentMessage(file);
 
-  const payments = loss.payments.filter(
-    payment =>
-      isFiled &&
-      (payment.caseNumber === externalCaseId ||
-        !file.earlierPayments.includes(payment.ref)),
-  );
-  const { isPaid, shortfall, ...money } = moneyOf(
-    { ...figures, unitAsked: unitAskedOf(file), owedUnits: loss.owedUnits },
-    payments,
-  );
+  const { isPaid, shortfall, canDispute, ...money } = moneyOfCase(file, now);
   const followUpIsOpen =
     file.followedUpAmount !== null &&
     file.followedUpAmount === money.reimbursed;
-  const canDispute = payments.some(
-    payment => now <= later(new Date(payment.at), DISPUTE_WINDOW),
-  );
 
   const checkedAt = checkedAtOf(seller, loss.kind);
   const standing = standingOf({
@@ -82,7 +120,7 @@ export function assess(
     owedUnits: loss.owedUnits,
     window: windowOn(marketDayOf(now), loss),
     canReadCases: seller.canReadCases,
-    hasUnsentMessage: unsentMessage(file) !== undefined,
+    unsentKind: unsent?.kind ?? null,
     reportsAreCurrent: isCurrent(checkedAt, now),
     reportsHaveCaughtUp:
       checkedAt !== null &&
@@ -93,7 +131,7 @@ export function assess(
     amazonAsks: amazonStatus === 'withSeller',
     hasAnswered: hasAnswered(file),
   };
-  const canFollowUp = canDispute && !followUpIsOpen && !unsentMessage(file);
+  const canFollowUp = canDispute && !followUpIsOpen && !unsent;
 
   return {
     ...figures,

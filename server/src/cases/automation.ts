@@ -6,7 +6,8 @@ import { withClaims, type Claims } from '../losses/claimsLock.ts';
 import { expectClaimable, setLossState } from '../losses/decisions.ts';
 import type { LossDetails } from '../losses/lossView.ts';
 import { claimableLosses } from '../losses/queries.ts';
-import { AUTO_OPENABLE, isCurrent } from '../losses/windows.ts';
+import { AUTO_OPENABLE, isCurrent, windowOn } from '../losses/windows.ts';
+import { marketDayOf } from '../time.ts';
 import { readAllowance, takeAllowance } from './allowance.ts';
 import { createCase } from './create.ts';
 
@@ -42,6 +43,10 @@ export async function approveFinding(
     return;
   }
   expectClaimable(finding, claims.now);
+  // An early draft would go out on a later day, on top of that day's limit.
+  if (windowOn(marketDayOf(claims.now), finding) === 'early') {
+    throw new Refusal('windowClosed');
+  }
   if (!(await reportsAreCurrent(claims))) {
     throw new Refusal('reportsStale');
   }

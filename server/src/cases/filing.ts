@@ -58,6 +58,23 @@ async function markMessageSent(
     .execute();
 }
 
+/** What was read under a mistyped number, and any answer to it, belongs to another case. */
+async function dropForeignMessages(
+  { trx }: Claims,
+  caseId: string,
+): Promise<void> {
+  await trx
+    .deleteFrom('caseMessages')
+    .where('caseId', '=', caseId)
+    .where(eb =>
+      eb.or([
+        eb('kind', '=', 'contact'),
+        eb('kind', 'in', ['answer', 'facts']).and('sent', '=', false),
+      ]),
+    )
+    .execute();
+}
+
 /** Amazon has given the case this number. A different one corrects a mistyped number. */
 export async function recordCaseNumber(
   claims: Claims,
@@ -81,7 +98,9 @@ export async function recordCaseNumber(
     })
     .where('id', '=', caseId)
     .execute();
-  if (!file.externalCaseId) {
+  if (file.externalCaseId) {
+    await dropForeignMessages(claims, caseId);
+  } else {
     await markMessageSent(claims, caseId);
   }
   await reviewCases(claims, caseId);

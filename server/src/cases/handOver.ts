@@ -3,6 +3,7 @@ import type { Context } from '../context.ts';
 import type { Routine } from '../jobs/routine.ts';
 import { withClaims, type Claims } from '../losses/claimsLock.ts';
 import { signToken } from '../signedTokens.ts';
+import { startTodaysCount } from './allowance.ts';
 import { unsentMessage } from './caseFile.ts';
 import type { CaseDesk } from './desk.ts';
 import { fixPrices } from './filing.ts';
@@ -11,6 +12,7 @@ import { reviewCases, reviewedCase } from './review.ts';
 
 async function dueCaseIds(claims: Claims): Promise<string[]> {
   await reviewCases(claims);
+  await startTodaysCount(claims);
   const due = await claims.trx
     .selectFrom('cases')
     .innerJoin('caseMessages', 'caseId', 'cases.id')

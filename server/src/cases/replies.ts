@@ -45,7 +45,10 @@ export async function answerWithFacts(
   caseId: string,
 ): Promise<void> {
   const file = await reviewedCase(claims, caseId);
-  if (file.standing !== 'sellerToAnswer' || hasAnswered(file)) {
+  const isFirst =
+    !hasAnswered(file) && file.messages.every(({ kind }) => kind !== 'facts');
+  const hasComeBack = file.loss.owedUnits === 0 && file.shortfall === null;
+  if (file.standing !== 'sellerToAnswer' || !isFirst || hasComeBack) {
     return;
   }
   const purchases = await purchasesBehindCost(

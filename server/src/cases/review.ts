@@ -3,20 +3,20 @@ import { loadSeller, type Seller } from '../account/seller.ts';
 import type { Claims } from '../losses/claimsLock.ts';
 import { amountFor } from '../losses/lossView.ts';
 import { notify } from '../notifications/notify.ts';
-import { assess } from './assess.ts';
+import { assess, moneyOfCase } from './assess.ts';
 import {
   loadCaseFile,
   loadCaseFiles,
   unsentMessage,
   type CaseFile,
 } from './caseFile.ts';
-import { claimText } from './letters/letters.ts';
+import { claimText, followUpText } from './letters/letters.ts';
 
 async function announceTooLow(
   { trx, sellerId, now }: Claims,
   file: CaseFile,
 ): Promise<void> {
-  const claimed = amountFor(file.units, file.unitCost);
+  const claimed = amountFor(file.units - file.unitsInKind, file.unitCost);
   const { reimbursed } = file;
   if (claimed && reimbursed) {
     await notify(trx, sellerId, {
@@ -44,12 +44,38 @@ async function rewriteClaim({ trx }: Claims, file: CaseFile): Promise<void> {
   }
 }
 
+/** An unsent follow-up goes once its figures no longer hold, or it is too late to dispute them. */
+async function withdrawOutdatedFollowUp(
+  { trx, now }: Claims,
+  file: CaseFile,
+): Promise<CaseFile> {
+  const message = unsentMessage(file);
+  if (message?.kind !== 'followUp') {
+    return file;
+  }
+  const money = moneyOfCase(file, now);
+  if (
+    money.canDispute &&
+    message.body === followUpText({ ...file, ...money })
+  ) {
+    return file;
+  }
+  await trx.deleteFrom('caseMessages').where('id', '=', message.id).execute();
+  await trx
+    .updateTable('cases')
+    .set({ followedUpAmount: null })
+    .where('id', '=', file.id)
+    .execute();
+  return loadCaseFile(trx, file.sellerId, file.id);
+}
+
 async function review(
   claims: Claims,
   seller: Seller,
-  before: CaseFile,
+  stored: CaseFile,
 ): Promise<void> {
   const { trx, now } = claims;
+  const before = await withdrawOutdatedFollowUp(claims, stored);
   const assessment = assess(before, seller, claims);
   const after = { ...before, ...assessment };
   await rewriteClaim(claims, after);

@@ -1,5 +1,6 @@
 import type { ClaimWindow, Standing } from '@margenfox/contract';
 import type { SupportStatus } from '../amazon/support.ts';
+import type { Message } from './caseFile.ts';
 
 export interface Situation {
   isFiled: boolean;
@@ -11,7 +12,7 @@ export interface Situation {
   /** Null until Amazon's list has shown the case. */
   amazonStatus: SupportStatus | null;
   canReadCases: boolean;
-  hasUnsentMessage: boolean;
+  unsentKind: Message['kind'] | null;
   isPaid: boolean;
   isShort: boolean;
   /** A follow-up was made, and no money has come since. */
@@ -54,12 +55,16 @@ function standingOfResolved({
 }
 
 function standingOfFiled(situation: Situation): Standing {
-  const { amazonStatus, isPaid, isShort } = situation;
+  const { amazonStatus, isPaid, isShort, unsentKind } = situation;
   const isSettled = isPaid && !isShort;
   if (isSettled) {
     return 'paid';
   }
-  if (situation.hasUnsentMessage) {
+  // A follow-up asks for money, which stale reports may not show as paid.
+  if (unsentKind === 'followUp' && !situation.reportsAreCurrent) {
+    return 'waitsForReports';
+  }
+  if (unsentKind) {
     return situation.hasDesk ? 'waitsForDesk' : 'sellerToSend';
   }
   if (amazonStatus === 'resolved') {

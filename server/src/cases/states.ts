@@ -9,7 +9,7 @@ const NEXT_STATES: Record<CaseState, CaseState[]> = {
   draft: ['opened', 'reimbursed', 'closed'],
   opened: ['awaitingReply', 'answered', 'reimbursed', 'rejected', 'closed'],
   awaitingReply: ['opened', 'answered', 'reimbursed', 'rejected', 'closed'],
-  answered: ['awaitingReply', 'reimbursed', 'rejected', 'closed'],
+  answered: ['opened', 'awaitingReply', 'reimbursed', 'rejected', 'closed'],
   reimbursed: ['opened', 'awaitingReply', 'answered', 'rejected', 'closed'],
   rejected: ['opened', 'awaitingReply', 'answered', 'reimbursed', 'closed'],
   closed: [

@@ -14,7 +14,7 @@ import { DISPUTE_WINDOW } from '../losses/windows.ts';
 import { notify } from '../notifications/notify.ts';
 import { earlier, marketDayOf } from '../time.ts';
 import { readAllowance } from './allowance.ts';
-import { toCaseFiles, type CaseFile } from './caseFile.ts';
+import { loadCaseFile, toCaseFiles, type CaseFile } from './caseFile.ts';
 import { recordCaseNumber } from './filing.ts';
 import { answerWithFacts } from './replies.ts';
 import { reviewCases, reviewedCase } from './review.ts';
@@ -55,6 +55,13 @@ async function storeContacts(
   }
 }
 
+/** A case whose number nobody has entered is found by our reference in its subject. */
+function isSameCase(file: CaseFile, entry: SupportCase): boolean {
+  return file.externalCaseId
+    ? entry.caseNumber === file.externalCaseId
+    : entry.subject.includes(file.reference);
+}
+
 async function applyUpdate(
   claims: Claims,
   caseId: string,
@@ -62,6 +69,10 @@ async function applyUpdate(
   contacts: Contact[],
 ): Promise<void> {
   const { trx, sellerId, now } = claims;
+  // The number can have been corrected while Amazon was being read.
+  if (!isSameCase(await loadCaseFile(trx, sellerId, caseId), update)) {
+    return;
+  }
   await recordCaseNumber(claims, caseId, update.caseNumber);
   const file = await reviewedCase(claims, caseId);
   const news = contacts.filter(
@@ -111,13 +122,6 @@ async function followedCases(
     )
     .execute();
   return toCaseFiles(db, cases);
-}
-
-/** A case whose number nobody has entered is found by our reference in its subject. */
-function isSameCase(file: CaseFile, entry: SupportCase): boolean {
-  return file.externalCaseId
-    ? entry.caseNumber === file.externalCaseId
-    : entry.subject.includes(file.reference);
 }
 
 async function syncCases(

@@ -1,20 +1,17 @@
-import { chunk, pick } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 import { loadSeller, updateSeller } from '../account/seller.ts';
 import { reviewCases } from '../cases/review.ts';
 import type { Transaction } from '../db/database.ts';
-import { BATCH_SIZE, incoming, isAnyOf } from '../db/rows.ts';
-import type { LossKind } from '../db/tables/claims.ts';
 import type { Routine, RoutineName } from '../jobs/routine.ts';
-import { addProducts } from '../products/addProducts.ts';
+import { noteReimbursements } from '../notifications/reimbursementNotices.ts';
 import { withClaims } from './claimsLock.ts';
 import { findFindings, type StockRecords } from './findings.ts';
-import type { FoundLoss, Settlements } from './loss.ts';
+import type { Settlements } from './loss.ts';
 import { findReturns } from './openReturns.ts';
 import { paymentsByPool } from './payments.ts';
 import { loadRefunds } from './refunds.ts';
 import { oldestRead } from './reportSync.ts';
-import { claimDaysOf } from './windows.ts';
+import { moveFindings, storeLosses } from './store.ts';
 
 const RETURN_REPORTS: RoutineName[] = [
   'returnsReport',
@@ -22,20 +19,6 @@ const RETURN_REPORTS: RoutineName[] = [
   'reimbursementsReport',
 ];
 const FINDING_REPORTS: RoutineName[] = ['ledgerReport', 'reimbursementsReport'];
-
-const FIXED_COLUMNS = [
-  'key',
-  'pool',
-  'asin',
-  'sku',
-  'market',
-  'orderRef',
-  'wasReplaced',
-  'fnsku',
-  'occurredOn',
-  'costedOn',
-] as const;
-const CHANGING_COLUMNS = ['caseType', 'refs', 'owedUnits'] as const;
 
 async function loadSettlements(
   trx: Transaction,
@@ -51,7 +34,13 @@ async function loadSettlements(
   const cases = await trx
     .selectFrom('cases')
     .innerJoin('losses', 'losses.id', 'lossId')
-    .select(['key as lossKey', 'pool', 'externalCaseId as caseNumber'])
+    .select([
+      'key as lossKey',
+      'pool',
+      'orderRef',
+      'sku',
+      'externalCaseId as caseNumber',
+    ])
     .where('cases.sellerId', '=', sellerId)
     .where('externalCaseId', 'is not', null)
     .$narrowType<{ caseNumber: NotNull }>()
@@ -98,64 +87,6 @@ async function loadStockRecords(
   return { ledger, inbound, arrivals, homeMarket };
 }
 
-/** Keeps what the seller decided about a loss, and withdraws one that is no longer found. */
-async function storeLosses(
-  trx: Transaction,
-  sellerId: string,
-  kind: LossKind,
-  found: FoundLoss[],
-): Promise<void> {
-  const stored = await trx
-    .selectFrom('losses')
-    .select('key')
-    .where(eb => eb.and({ sellerId, kind }))
-    .execute();
-  const storedKeys = new Set(stored.map(loss => loss.key));
-  const losses = found.filter(
-    loss => loss.owedUnits > 0 || storedKeys.has(loss.key),
-  );
-
-  await addProducts(trx, sellerId, losses);
-  for (const batch of chunk(losses, BATCH_SIZE)) {
-    const rows = batch.map(loss => ({
-      ...pick(loss, [...FIXED_COLUMNS, ...CHANGING_COLUMNS]),
-      ...claimDaysOf(loss.caseType, loss.occurredOn),
-      payments: JSON.stringify(loss.payments),
-      sellerId,
-      kind,
-    }));
-    await trx
-      .insertInto('losses')
-      .values(rows)
-      .onConflict(conflict =>
-        conflict
-          .columns(['sellerId', 'key'])
-          .doUpdateSet(
-            incoming([
-              ...CHANGING_COLUMNS,
-              'payments',
-              'claimableFrom',
-              'deadline',
-            ]),
-          ),
-      )
-      .execute();
-  }
-  await trx
-    .updateTable('losses')
-    .set({ owedUnits: 0 })
-    .where(eb => eb.and({ sellerId, kind }))
-    .where(eb =>
-      eb.not(
-        isAnyOf(
-          'key',
-          losses.map(loss => loss.key),
-        ),
-      ),
-    )
-    .execute();
-}
-
 /** Works out returns and findings from the stored reports. Until each of its reports has been read, a check finds nothing. */
 export const lossCheckRoutine: Routine = {
   name: 'lossCheck',
@@ -166,6 +97,7 @@ export const lossCheckRoutine: Routine = {
     'inboundShipments',
     'finances',
     'history',
+    'homeMarket',
   ],
   run: (context, sellerId) =>
     withClaims(context, sellerId, async claims => {
@@ -196,11 +128,13 @@ export const lossCheckRoutine: Routine = {
           'finding',
           findFindings(stock, settlements),
         );
+        await moveFindings(trx, sellerId, stock.homeMarket);
       }
       await updateSeller(trx, sellerId, {
         returnsCheckedAt,
         findingsCheckedAt,
       });
       await reviewCases(claims);
+      await noteReimbursements(trx, sellerId, { due: true });
     }),
 };

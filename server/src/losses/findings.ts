@@ -6,7 +6,7 @@ import type { LedgerEntry } from '../amazon/reports/ledger.ts';
 import { marketDayOf } from '../time.ts';
 import type { FoundLoss, Settlements } from './loss.ts';
 import { creditOf, offset, type Credit } from './offsetting.ts';
-import { stockPool, type Payment } from './payments.ts';
+import { stockPool, unitsPaidBy, type Payment } from './payments.ts';
 
 export interface StockRecords {
   /** Oldest first. */
@@ -74,6 +74,7 @@ function creditsOf(
     ...creditOf(payment),
     day: marketDayOf(new Date(payment.at)),
     types: PAID_FOR[payment.reason],
+    canTopUp: payment.reason !== 'other' && unitsPaidBy(payment) === 0,
   }));
   const found = ledger
     .filter(entry => entry.kind === 'found')

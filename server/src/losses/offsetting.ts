@@ -1,7 +1,7 @@
 import type { CaseType } from '@margenfox/contract';
 import Big from 'big.js';
-import { sumBy } from 'es-toolkit';
-import type { Payment } from './payments.ts';
+import { sumBy, uniqBy } from 'es-toolkit';
+import { unitsPaidBy, type Payment } from './payments.ts';
 
 export interface Debt {
   caseType: CaseType;
@@ -19,6 +19,8 @@ export interface Credit {
   /** It offsets only these types. */
   types?: CaseType[];
   payment?: Payment;
+  /** If it finds no unit to offset, its money goes to the debt that was paid last. */
+  canTopUp?: boolean;
 }
 
 export interface Balance {
@@ -90,6 +92,65 @@ function canOffset({ day, types }: Credit, debt: Debt): boolean {
   );
 }
 
+/** One unit of a credit, set against one unit of a debt. */
+interface Pair {
+  credit: Credit;
+  account: Account;
+}
+
+/**
+ * Sets one unit against the oldest open debt that it can offset. If there is
+ * none, it takes the place of a credit that can move to another debt, since a
+ * credit that is left over would have a settled unit claimed.
+ */
+function placeUnit(
+  credit: Credit,
+  accounts: Account[],
+  pairs: Pair[],
+  tried = new Set<Credit>(),
+): boolean {
+  tried.add(credit);
+  const open = accounts.find(
+    account => account.owedUnits > 0 && canOffset(credit, account),
+  );
+  if (open) {
+    open.owedUnits -= 1;
+    pairs.push({ credit, account: open });
+    return true;
+  }
+
+  const inTheWay = pairs.filter(pair => canOffset(credit, pair.account));
+  for (const pair of inTheWay) {
+    if (
+      !tried.has(pair.credit) &&
+      placeUnit(pair.credit, accounts, pairs, tried)
+    ) {
+      pair.credit = credit;
+      return true;
+    }
+  }
+  return false;
+}
+
+function pairUp(accounts: Account[], credits: Credit[]): Pair[] {
+  const pairs: Pair[] = [];
+  for (const credit of credits) {
+    let left = credit.units;
+    while (left > 0 && placeUnit(credit, accounts, pairs)) {
+      left -= 1;
+    }
+  }
+  return pairs;
+}
+
+function sharesOf(credit: Credit, pairs: Pair[]): Share[] {
+  const own = pairs.filter(pair => pair.credit === credit);
+  return uniqBy(own, pair => pair.account).map(({ account }) => ({
+    account,
+    units: own.filter(pair => pair.account === account).length,
+  }));
+}
+
 /**
  * What is still owed on each debt of one pool; debts and credits stand oldest
  * first. A payment goes to the case that it names. Every other credit offsets
@@ -105,19 +166,23 @@ export function offset<Entry extends Debt>(
     payments: [],
   }));
   const unnamed = credits.map(credit => creditToCase(accounts, credit));
+  const pairs = pairUp(accounts, unnamed);
 
   for (const credit of unnamed) {
-    const shares = offsetOldestFirst(
-      accounts.filter(account => canOffset(credit, account)),
-      credit.units,
-    );
-    if (credit.payment) {
-      book(credit.payment, shares, credit.units);
+    const { payment, units, canTopUp } = credit;
+    const shares = sharesOf(credit, pairs);
+    if (payment && shares.length > 0) {
+      book(payment, shares, units);
+    } else if (payment && canTopUp) {
+      const paidLast = accounts.findLast(
+        account => account.payments.length > 0 && canOffset(credit, account),
+      );
+      paidLast?.payments.push({ ...payment, cashUnits: 0, unitsInKind: 0 });
     }
   }
   return accounts;
 }
 
 export function creditOf(payment: Payment): Credit {
-  return { units: payment.cashUnits + payment.unitsInKind, payment };
+  return { units: unitsPaidBy(payment), payment };
 }

@@ -5,7 +5,7 @@ import type { SaleKey } from '../amazon/orderLine.ts';
 import type { CustomerReturn } from '../amazon/reports/customerReturns.ts';
 import type { FoundLoss, Settlements } from './loss.ts';
 import { creditOf, offset } from './offsetting.ts';
-import { returnPool } from './payments.ts';
+import { returnPool, unitsPaidBy } from './payments.ts';
 
 /** Allows for a price that does not divide evenly among the units. */
 const ROUNDING_SLACK = '0.02';
@@ -39,9 +39,16 @@ function unitsExpectedBack({ units, itemAmount, unitPrice }: Refund): number {
   return Math.min(units, paidInFull.toNumber());
 }
 
+/** Amazon can book the return of a replaced unit, or its money, on the replacement order. */
+function replacementPools(refunds: Refund[]): string[] {
+  return refunds
+    .filter(refund => refund.itemAmount === null)
+    .map(({ ref, sku }) => returnPool({ orderRef: ref, sku }));
+}
+
 function lossesOfSale(
   refunds: Refund[],
-  arrivals: CustomerReturn[],
+  arrivalsByPool: Record<string, CustomerReturn[]>,
   settlements: Settlements,
   pool: string,
 ): FoundLoss[] {
@@ -63,18 +70,24 @@ function lossesOfSale(
     } as const;
   });
 
+  const pools = [pool, ...replacementPools(refunds)];
+  const arrivals = pools.flatMap(name => arrivalsByPool[name] ?? []);
   const cameBack = arrivals
     .filter(arrival => !arrival.amazonAtFault)
     .map(({ units }) => ({ units }));
-  const repaid = (settlements.paymentsByPool.get(pool) ?? []).map(creditOf);
+  const repaid = pools
+    .flatMap(name => settlements.paymentsByPool.get(name) ?? [])
+    .map(payment => ({ ...creditOf(payment), canTopUp: true }));
   let damagedLeft = sumBy(
     arrivals.filter(arrival => arrival.amazonAtFault),
     arrival => arrival.units,
   );
 
   return offset(debts, [...cameBack, ...repaid]).map(debt => {
-    const isDamaged = damagedLeft > 0 && damagedLeft >= debt.owedUnits;
-    damagedLeft -= debt.owedUnits;
+    // A repayment does not say which unit it is for, so all must have been damaged.
+    const lostUnits = debt.owedUnits + sumBy(debt.payments, unitsPaidBy);
+    const isDamaged = damagedLeft > 0 && damagedLeft >= lostUnits;
+    damagedLeft -= lostUnits;
     return {
       ...debt,
       pool,
@@ -99,7 +112,6 @@ export function findReturns(
 ): FoundLoss[] {
   const arrivalsByPool = groupBy(arrivals, returnPool);
   return Object.entries(groupBy(refunds, returnPool)).flatMap(
-    ([pool, ofSale]) =>
-      lossesOfSale(ofSale, arrivalsByPool[pool] ?? [], settlements, pool),
+    ([pool, ofSale]) => lossesOfSale(ofSale, arrivalsByPool, settlements, pool),
   );
 }

@@ -13,8 +13,9 @@ export interface Payment extends Pick<
 }
 
 export interface FiledCase {
-  lossKey: string;
   pool: string;
+  orderRef: string | null;
+  sku: string;
   caseNumber: string;
 }
 
@@ -46,7 +47,9 @@ function isReversal(row: Reimbursement): boolean {
 function correctedBy(row: Reimbursement, chains: Chain[]): Chain | undefined {
   if (!row.originalRef) {
     return isReversal(row)
-      ? chains.findLast(([first]) => ownPool(first) === ownPool(row))
+      ? chains.findLast(
+          ([first]) => first.at <= row.at && ownPool(first) === ownPool(row),
+        )
       : undefined;
   }
   const named = chains.filter(chain =>
@@ -86,22 +89,35 @@ function toPayment(chain: Chain): Payment {
   const mostCashUnits =
     Math.max(...chain.map(row => row.cashUnits + row.unitsInKind)) -
     unitsInKind;
+  const cashUnits = Math.min(
+    sumBy(chain, row => row.cashUnits),
+    mostCashUnits,
+  );
   const isInEuros = chain.every(row => row.euros !== null);
+  const euros = sumOf(chain.map(row => row.euros ?? 0));
+  // A reversal need not name the units whose money it takes back.
+  const isTakenBack = isInEuros && chain.some(isReversal) && euros.lte(0);
   return {
     ref: first.ref,
     at: first.at.toISOString(),
     reason: first.reason,
     caseNumber: chain.find(row => row.caseNumber)?.caseNumber ?? null,
-    euros: isInEuros ? toCents(sumOf(chain.map(row => row.euros ?? 0))) : null,
-    cashUnits: Math.max(
-      Math.min(
-        sumBy(chain, row => row.cashUnits),
-        mostCashUnits,
-      ),
-      0,
-    ),
+    euros: isInEuros ? toCents(euros) : null,
+    cashUnits: isTakenBack ? 0 : Math.max(cashUnits, 0),
     unitsInKind,
   };
+}
+
+export function unitsPaidBy(payment: Payment): number {
+  return payment.cashUnits + payment.unitsInKind;
+}
+
+/** One case at Amazon can cover more orders and products than we know it for. */
+function mayBeFor(filed: FiledCase, { orderRef, sku }: Reimbursement): boolean {
+  return (
+    (orderRef === null || orderRef === filed.orderRef) &&
+    (sku === null || sku === filed.sku)
+  );
 }
 
 /** Sorts reimbursements, oldest first, into pools: by case number, or else by order and SKU or by FNSKU. */
@@ -115,6 +131,7 @@ export function paymentsByPool(
     const own = ownPool(chain[0]);
     const casePools = cases
       .filter(filed => filed.caseNumber === payment.caseNumber)
+      .filter(filed => mayBeFor(filed, chain[0]))
       .map(filed => filed.pool);
     const pool = casePools.includes(own) ? own : (casePools[0] ?? own);
     pools.set(pool, [...(pools.get(pool) ?? []), payment]);

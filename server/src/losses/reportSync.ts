@@ -11,7 +11,7 @@ import { lock } from '../db/locks.ts';
 import { insertAll } from '../db/rows.ts';
 import { readReport } from '../jobs/reportReads.ts';
 import type { Routine, RoutineName } from '../jobs/routine.ts';
-import { takeUnannounced } from '../notifications/reimbursementNotices.ts';
+import { noteReimbursements } from '../notifications/reimbursementNotices.ts';
 import { cancelSales } from '../sales/store.ts';
 import { earlier } from '../time.ts';
 
@@ -141,7 +141,7 @@ export const REPORT_ROUTINES = [
         'reimbursementsReport',
       ]));
       if (isFirstImport) {
-        await takeUnannounced(trx, sellerId);
+        await noteReimbursements(trx, sellerId, { due: false });
       }
     },
   }),

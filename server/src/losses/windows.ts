@@ -53,7 +53,9 @@ export function windowOn(
   return today > deadline ? 'closed' : 'open';
 }
 
-export function checkedAtOf(seller: Seller, kind: LossKind): Date | null {
+export type CheckTimes = Pick<Seller, 'returnsCheckedAt' | 'findingsCheckedAt'>;
+
+export function checkedAtOf(seller: CheckTimes, kind: LossKind): Date | null {
   return kind === 'return' ? seller.returnsCheckedAt : seller.findingsCheckedAt;
 }
 

@@ -6,21 +6,36 @@ import { isAnyOf } from '../db/rows.ts';
 import type { Routine } from '../jobs/routine.ts';
 import { notify } from './notify.ts';
 
-/** Marks every stored reimbursement as announced, and returns the ids that were not. */
-export async function takeUnannounced(
+/**
+ * Remembers the stored reimbursements that are new, and whether they are to be
+ * announced. The check calls it, so that a notice can name the case that was paid.
+ */
+export async function noteReimbursements(
+  trx: Transaction,
+  sellerId: string,
+  { due }: { due: boolean },
+): Promise<void> {
+  await trx
+    .insertInto('reimbursementNotices')
+    .columns(['sellerId', 'ref', 'due'])
+    .expression(
+      trx
+        .selectFrom('reimbursements')
+        .select(eb => ['sellerId', 'ref', eb.lit(due).as('due')])
+        .where('sellerId', '=', sellerId),
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+async function takeUnannounced(
   trx: Transaction,
   sellerId: string,
 ): Promise<string[]> {
   const taken = await trx
-    .insertInto('announcedReimbursements')
-    .columns(['sellerId', 'ref'])
-    .expression(
-      trx
-        .selectFrom('reimbursements')
-        .select(['sellerId', 'ref'])
-        .where('sellerId', '=', sellerId),
-    )
-    .onConflict(conflict => conflict.doNothing())
+    .updateTable('reimbursementNotices')
+    .set({ due: false })
+    .where(eb => eb.and({ sellerId, due: true }))
     .returning('ref')
     .execute();
   return taken.map(row => row.ref);

@@ -23,30 +23,37 @@ interface DeskItem {
 
 const querystring = z.object({ token: z.string() });
 
-/** What the signed link stands for, checked again this moment. */
-async function loadItem(context: Context, token: string): Promise<DeskItem> {
+/** What the signed link stands for, checked again this moment. Null if it has been withdrawn. */
+async function loadItem(
+  context: Context,
+  token: string,
+): Promise<DeskItem | null> {
   const messageId = await readToken(context, 'caseDesk', token);
-  const { sellerId, caseId } = await context.db
+  if (!messageId) {
+    throw notFound();
+  }
+  const owner = await context.db
     .selectFrom('caseMessages')
     .innerJoin('cases', 'cases.id', 'caseId')
     .select(['sellerId', 'caseId'])
     .where('caseMessages.id', '=', messageId)
-    .executeTakeFirstOrThrow(notFound);
-  const { amazonSellerId } = await loadSeller(context.db, sellerId);
-  const file = await withClaims(context, sellerId, claims =>
-    reviewedCase(claims, caseId),
+    .executeTakeFirst();
+  if (!owner) {
+    return null;
+  }
+  const { amazonSellerId } = await loadSeller(context.db, owner.sellerId);
+  const file = await withClaims(context, owner.sellerId, claims =>
+    reviewedCase(claims, owner.caseId),
   );
   const message = file.messages.find(candidate => candidate.id === messageId);
-  if (!message) {
-    throw notFound();
-  }
-  return { amazonSellerId, file, message };
+  return message ? { amazonSellerId, file, message } : null;
 }
 
-function pageOf(
-  { desk }: Texts,
-  { amazonSellerId, file, message }: DeskItem,
-): Page {
+function pageOf({ desk }: Texts, item: DeskItem | null): Page {
+  if (!item) {
+    return desk.notToFile;
+  }
+  const { amazonSellerId, file, message } = item;
   const caseFacts: Page['facts'] = file.externalCaseId
     ? [[desk.caseNumber, file.externalCaseId]]
     : [[desk.subject, subjectOf(file)]];
@@ -97,13 +104,13 @@ export function deskPage(app: App, context: Context): void {
     async (request, reply) => {
       const texts = textsFor(request);
       const item = await loadItem(context, request.query.token);
-      const { file, message } = item;
-      const caseNumber = caseNumberSchema.safeParse(request.body).data
-        ?.externalCaseId;
-      if (message.sent) {
+      if (!item || item.message.sent) {
         return sendPage(reply, pageOf(texts, item));
       }
 
+      const { file, message } = item;
+      const caseNumber = caseNumberSchema.safeParse(request.body).data
+        ?.externalCaseId;
       if (message.kind !== 'claim') {
         await withClaims(context, file.sellerId, claims =>
           recordSent(claims, file.id),

@@ -36,13 +36,28 @@ const columns = z.object({
   sku: orEmpty(textCell),
   fnsku: orEmpty(textCell),
   reason: z.string().toLowerCase(),
-  'currency-unit': z.string().toUpperCase(),
+  'currency-unit': z
+    .string()
+    .toUpperCase()
+    .regex(/^([A-Z]{3})?$/, 'Expected a currency code'),
   'amount-total': orEmpty(amountCell),
   'quantity-reimbursed-cash': orEmpty(countCell),
   'quantity-reimbursed-inventory': orEmpty(countCell),
 });
 
-function eurosIn(cells: z.infer<typeof columns>): string | null {
+type Cells = z.infer<typeof columns>;
+
+/** Read as no units, such a payment would leave its loss looking unpaid. */
+function lacksItsUnits(cells: Cells): boolean {
+  return (
+    /^(lost|damaged|customerreturn)/.test(cells.reason) &&
+    cells['original-reimbursement-id'] === null &&
+    cells['quantity-reimbursed-cash'] === null &&
+    !cells['quantity-reimbursed-inventory']
+  );
+}
+
+function eurosIn(cells: Cells): string | null {
   const amount = cells['amount-total'];
   if (amount && cells['currency-unit'] === 'EUR') {
     return toCents(amount);
@@ -55,7 +70,10 @@ function eurosIn(cells: z.infer<typeof columns>): string | null {
 /** It covers the whole account, whichever markets are asked for. */
 export const REIMBURSEMENTS_REPORT = defineReport({
   type: 'GET_FBA_REIMBURSEMENTS_DATA',
-  columns,
+  columns: columns.refine(cells => !lacksItsUnits(cells), {
+    path: ['quantity-reimbursed-cash'],
+    error: 'Expected the number of units that were paid for',
+  }),
   toRow: (cells): Reimbursement => ({
     at: cells['approval-date'],
     ref: cells['reimbursement-id'],

@@ -1,4 +1,5 @@
 import type { Market, Purchase } from '@margenfox/contract';
+import Big from 'big.js';
 import { compact } from 'es-toolkit';
 import { formatDay, formatEuros } from '../../format.ts';
 import { amountFor } from '../../losses/lossView.ts';
@@ -53,7 +54,7 @@ function letter(
 
 function requestOf(file: CaseFile, phrases: Phrases): string {
   const asked = amountFor(file.units, unitAskedOf(file));
-  if (!asked) {
+  if (!asked || Big(asked).eq(0)) {
     return phrases.askWithoutAmount;
   }
   const amount = formatEuros(asked, phrases.language);

@@ -39,9 +39,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on reimbursements (seller_id, at);
 
-    create table announced_reimbursements (
+    create table reimbursement_notices (
       seller_id uuid not null references sellers on delete cascade,
       ref text not null,
+      due boolean not null,
       primary key (seller_id, ref)
     );
 

@@ -51,7 +51,7 @@ export interface ClaimTables {
   customerReturns: CustomerReturn & OfSeller;
   replacements: Replacement & OfSeller;
   reimbursements: Reimbursement & OfSeller;
-  announcedReimbursements: { ref: string } & OfSeller;
+  reimbursementNotices: { ref: string; due: boolean } & OfSeller;
   ledgerEntries: LedgerEntry & OfSeller;
   inboundItems: InboundItem & OfSeller;
   losses: LossesTable;
