@@ -10,7 +10,10 @@ function forbidImports(files, folders) {
     files,
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group, message, allowTypeImports: true }] },
+      ],
     },
   };
 }
