@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  identifierFault,
+  standardVatRate,
+  tidyIdentifier,
+  type Match,
+  type Purchase,
+  type PurchaseSource,
+} from '@margenfox/contract';
+import Big from 'big.js';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useHomeMarket } from '../../../hooks/account';
+import { useUncostedSales } from '../../../hooks/overview';
+import { useOwnProduct } from '../../../hooks/products';
+import { useSuppliers } from '../../../hooks/purchases';
+import { useWords } from '../../../hooks/useWords';
+import type { KnownProduct, PurchaseDraft } from '../../../navigation/routes';
+import { today } from '../../../shared/utils/days';
+import { readTypedCount } from '../../../shared/utils/typedCount';
+import { formSchema, type Entered, type FormValues } from './purchaseForm';
+import { useSuggestion } from './useSuggestion';
+
+export interface Editor {
+  form: UseFormReturn<FormValues, unknown, Entered>;
+  /** The purchase that is being changed, unless this is a new one. */
+  edited: Purchase | undefined;
+  source: PurchaseSource;
+  /** Set while the field holds a valid one. */
+  identifier: string | null;
+  product: KnownProduct | undefined;
+  /** The products to choose from, where the EAN has several. */
+  candidates: Match[];
+  /** The earliest day on which units of the product still lack a price. */
+  uncostedSince: string | undefined;
+  recentSuppliers: string[];
+}
+
+function productOf(purchase: Purchase | undefined): KnownProduct | undefined {
+  return purchase?.asin
+    ? {
+        asin: purchase.asin,
+        title: purchase.title ?? purchase.asin,
+        packSize: purchase.packSize,
+        imageUrl: null,
+      }
+    : undefined;
+}
+
+export function usePurchaseEditor(
+  edited: Purchase | undefined,
+  draft: PurchaseDraft = { source: 'manual' },
+): Editor {
+  const words = useWords();
+  const { format } = words;
+  const homeMarket = useHomeMarket();
+  const start = edited ?? draft;
+  const form = useForm<FormValues, unknown, Entered>({
+    resolver: zodResolver(formSchema(words)),
+    defaultValues: {
+      identifier: start.identifier ?? '',
+      quantity: String(
+        edited ? (edited.quantity ?? '') : (draft.quantity ?? 1),
+      ),
+      unitCostNet:
+        start.unitCostNet && start.quantity !== null
+          ? format.typed(start.unitCostNet)
+          : '',
+      vatRate: edited
+        ? edited.vatRate
+        : (draft.vatRate ?? standardVatRate(homeMarket)),
+      countedIn: start.countedIn ?? null,
+      supplier: edited?.supplier ?? '',
+      date: edited?.date ?? today(),
+      note: edited?.note ?? '',
+      pickedAsin: null,
+      replaces: null,
+    },
+  });
+  const [identifierText, pickedAsin, quantityText] = useWatch({
+    control: form.control,
+    name: ['identifier', 'pickedAsin', 'quantity'],
+  });
+
+  const tidied = tidyIdentifier(identifierText);
+  const identifier = identifierFault(tidied) ? null : tidied;
+  const isSameIdentifier = identifier === start.identifier;
+  const candidates = isSameIdentifier ? (edited?.candidates ?? []) : [];
+  const given = isSameIdentifier
+    ? (draft.product ?? productOf(edited))
+    : undefined;
+  const ownProduct = useOwnProduct(given?.asin ?? identifier);
+  const product =
+    candidates.length > 0
+      ? candidates.find(match => match.asin === pickedAsin)
+      : (ownProduct ?? given);
+
+  const uncostedSales = useUncostedSales(product?.asin ?? identifier);
+  const [uncostedSince] = [
+    uncostedSales?.firstSoldOn,
+    isSameIdentifier ? draft.uncostedSince : undefined,
+  ].sort();
+  const suppliers = useSuppliers();
+  const quantity = readTypedCount(quantityText);
+
+  // A purchase dated today cannot cost last week's sale.
+  useSuggestion(
+    form,
+    'date',
+    !edited && draft.source === 'manual' && (uncostedSince ?? today()),
+  );
+  useSuggestion(
+    form,
+    'supplier',
+    !edited && draft.source === 'calculator' && suppliers.lastOfToday,
+  );
+  // An imported line keeps its total when the seller counts its units differently.
+  useSuggestion(
+    form,
+    'unitCostNet',
+    edited?.needsReview && edited.lineTotal && quantity
+      ? format.typed(Big(edited.lineTotal).div(quantity))
+      : false,
+  );
+
+  return {
+    form,
+    edited,
+    source: start.source,
+    identifier,
+    product,
+    candidates,
+    uncostedSince,
+    recentSuppliers: suppliers.recent,
+  };
+}
