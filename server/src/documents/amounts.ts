@@ -1,6 +1,9 @@
 import Big from 'big.js';
 import type { DocumentLine } from './document.ts';
 
+// VAT that is rounded line by line differs from VAT on the sum.
+export const VAT_ROUNDING = '0.03';
+
 export function sum(amounts: Big[]): Big {
   return amounts.reduce((total, amount) => total.plus(amount), Big(0));
 }
@@ -34,4 +37,12 @@ export function parseDecimal(text: string | null): Big | null {
     return null;
   }
   return Big(text.replace('+', ''));
+}
+
+export function vatOnTop(net: Big, rate: Big): Big {
+  return net.times(rate).round(2);
+}
+
+export function vatInside(gross: Big, rate: Big): Big {
+  return gross.minus(gross.div(rate.plus(1)).round(2));
 }

@@ -3,7 +3,10 @@ import { test } from 'node:test';
 import { noop } from 'es-toolkit';
 import { invoicePage } from '../../../dev/testing/documents/page.ts';
 import { makePdf } from '../../../dev/testing/documents/pdf.ts';
-import { makePhoto } from '../../../dev/testing/documents/photo.ts';
+import {
+  makeBlankPicture,
+  makePhoto,
+} from '../../../dev/testing/documents/photo.ts';
 import { gapOf, linesOf } from '../../../dev/testing/documents/summary.ts';
 import { readScan } from './readScan.ts';
 
@@ -29,4 +32,10 @@ test('a scanned PDF is read with progress that only rises', async () => {
     progress.toSorted((first, second) => first - second),
   );
   assert.equal(progress.at(-1), 1);
+});
+
+test('a sliver of a picture has no lines', async () => {
+  await assert.rejects(readScan(await makeBlankPicture(3, 900), noop), {
+    failure: 'noLines',
+  });
 });

@@ -19,6 +19,7 @@ const DEEPEST_NESTING = 200;
 
 const BLOCK =
   /^(ADDRESS|ARTICLE|BLOCKQUOTE|BR|CENTER|D[DLT]|DIV|FOOTER|H[1-6R]|HEADER|LI|P|SECTION|TABLE|TBODY|TFOOT|THEAD|TR)$/;
+const CELL = /^T[DH]$/;
 // Struck-out text is the price before a reduction.
 const UNREAD = /^(HEAD|SCRIPT|STYLE|DEL|S|STRIKE)$/;
 const UNREAD_STYLE = /display:\s*none|line-through/i;
@@ -74,7 +75,8 @@ function layOutContent(
     if (isBlock) {
       endLine();
     }
-    if (node.tagName === 'TR') {
+    // By its cells, because mail templates leave out the `tr` around them.
+    if (node.children.some(child => CELL.test(child.tagName))) {
       blocks.push(layOutTableRow(node, span, level));
       return;
     }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createCanvas } from '@napi-rs/canvas';
 import {
   Util,
@@ -24,6 +25,8 @@ export async function readPageTexts(
   for (let number = 1; number <= pdf.numPages; number++) {
     const words = await readWords(await pdf.getPage(number));
     pages.push(isRealText(words) ? arrangeInRows(words) : null);
+    // pdf.js works on this thread and would hold up other requests.
+    await setImmediate();
   }
   return pages;
 }

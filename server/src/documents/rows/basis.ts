@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import { uniqBy } from 'es-toolkit';
-import { isNear, sum, sumAmounts } from '../amounts.ts';
+import { isNear, sum, sumAmounts, vatInside, vatOnTop } from '../amounts.ts';
 import { columnAt } from './columns.ts';
 import type { Entries, Entry } from './entries.ts';
 import { moneyIn, type Row } from './row.ts';
@@ -9,14 +9,6 @@ import { codeOf, type Rates } from './vatRates.ts';
 import { fold } from './vocabulary.ts';
 
 type VatRule = (amount: Big, rate: Big) => Big;
-
-export function vatOnTop(net: Big, rate: Big): Big {
-  return net.times(rate).round(2);
-}
-
-export function vatInside(gross: Big, rate: Big): Big {
-  return gross.minus(gross.div(rate.plus(1)).round(2));
-}
 
 export function vatByRate(
   entries: Entry[],

@@ -43,3 +43,20 @@ test('freight named in the small print is not a charge', () => {
     Versand frei ab 50,00 €`);
   assert.equal(document.otherCharges, null);
 });
+
+test('a price per 100 that the page does not state leaves the total unchecked', () => {
+  const document = readText(`
+    Artikel     Menge     Preis    Betrag
+    Schraube      200      4,50      9,00
+    Summe                            9,00`);
+  assert.deepEqual(linesOf(document), ['200 | Schraube | 9.00 | null']);
+  assert.equal(gapOf(document), null);
+});
+
+test('a price per 100 that the header states is checked', () => {
+  const document = readText(`
+    Artikel     Menge   Preis/100    Betrag
+    Schraube      200        4,50      9,00
+    Summe                              9,00`);
+  assert.equal(gapOf(document), '0.00');
+});

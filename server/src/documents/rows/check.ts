@@ -1,12 +1,9 @@
 import type Big from 'big.js';
 import { minBy } from 'es-toolkit';
-import { isNear, sumAmounts } from '../amounts.ts';
+import { isNear, sumAmounts, VAT_ROUNDING } from '../amounts.ts';
 import type { TotalCheck } from '../document.ts';
 import type { Entries } from './entries.ts';
 import type { Total } from './totals.ts';
-
-// VAT that is rounded line by line differs from VAT on the sum.
-const VAT_ROUNDING = '0.03';
 
 export interface Sums {
   /** Lines and charges without VAT. */

@@ -21,13 +21,16 @@ export interface Surroundings {
 
 const MOST_ROWS_BELOW = 6;
 const CLEARLY_WIDER = 1.15;
+// Such as `Colour: red`.
+const DETAIL = /^\S+( \S+)? ?: /;
 
 /** `taken` holds the rows that are something of their own: items, totals, headers. */
 export function surroundingsOf(
-  row: Row,
+  priced: PricedRow,
   rows: Row[],
   taken: Set<Row>,
 ): Surroundings {
+  const { row } = priced;
   function isFree(other: Row | undefined): boolean {
     return other?.page === row.page && !taken.has(other);
   }
@@ -41,6 +44,15 @@ export function surroundingsOf(
     end++;
   }
   const above = rows.slice(first, index);
+  // Outside a table, an amount without a name ends its item.
+  if (priced.columns.length === 0 && !titleIn(row, priced)) {
+    const start = above.findLastIndex(
+      other => titleIn(other, priced) && !DETAIL.test(other.text),
+    );
+    if (start >= 0) {
+      return { above: above.slice(start), below: [] };
+    }
+  }
   const below = rows.slice(index + 1, end);
   const next = rows[end];
   const belowCount =
@@ -62,20 +74,11 @@ function findBreak(rows: Row[]): number {
 export function findTitle(
   priced: PricedRow,
   { above, below }: Surroundings,
-  taken: Set<Row>,
 ): string {
-  const { row, columns } = priced;
-  const previous = row.above && !taken.has(row.above) ? [row.above] : [];
-  // Tills print the name first. Tables start with the figures and go on below.
-  const candidates =
-    columns.length === 0
-      ? [row, ...above.slice(-2), ...previous, ...below]
-      : [...above, row, ...below, ...previous];
-  return (
-    compact(candidates.map(candidate => titleIn(candidate, priced)))[0] ??
-    row.cells[0]?.text ??
-    ''
+  const titles = [...above, priced.row, ...below].map(row =>
+    titleIn(row, priced),
   );
+  return compact(titles)[0] ?? priced.row.cells[0]?.text ?? '';
 }
 
 function titleIn(row: Row, priced: PricedRow): string | undefined {

@@ -146,3 +146,27 @@ test('an EAN comes from the rows of its item, never from a GLN or an article num
     [null, '4006381333931'],
   );
 });
+
+test('an amount on a row of its own belongs to the name above it', () => {
+  const document = readText(`
+    Auriculares
+    Cantidad: 2
+    Precio unitario: 15,95 €
+    31,90 €
+    Cable
+    Cantidad: 1
+    7,50 €
+    Total: 39,40 €`);
+  assert.deepEqual(linesOf(document), [
+    '2 | Auriculares | 31.90 | null',
+    '1 | Cable | 7.50 | null',
+  ]);
+});
+
+test('the first item under a column named Subtotal is not a total', () => {
+  const document = readText(`
+    Concepto    Cantidad    Precio    Subtotal
+    Sartén            10      8,50       85,00
+    Olla               2      9,50       19,00`);
+  assert.equal(document.lines.length, 2);
+});

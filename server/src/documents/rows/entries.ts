@@ -56,9 +56,9 @@ export function readEntries(table: Table, rows: Row[]): Entries {
 }
 
 function readItem(source: PricedRow, rows: Row[], taken: Set<Row>): Item {
-  const surroundings = surroundingsOf(source.row, rows, taken);
+  const surroundings = surroundingsOf(source, rows, taken);
   return {
-    title: findTitle(source, surroundings, taken),
+    title: findTitle(source, surroundings),
     ean: findEan(source, surroundings),
     quantity:
       source.quantity ??

@@ -1,17 +1,17 @@
 import { compact } from 'es-toolkit';
 import type { DocumentHeading } from '../document.ts';
 import { findDate, findDateOrder } from './dates.ts';
-import { cellAbove, type Row } from './row.ts';
 import {
   BUYER,
-  fold,
   INVOICE,
   INVOICE_DATE,
   LEGAL_FORM,
   ORDER,
   OTHER_DATE,
   SELLER,
-} from './vocabulary.ts';
+} from './headingVocabulary.ts';
+import { cellAbove, type Row } from './row.ts';
+import { fold } from './vocabulary.ts';
 
 /** A cell, with the two places where its label may stand. */
 interface Field {

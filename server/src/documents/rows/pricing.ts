@@ -47,7 +47,7 @@ function readByArithmetic(
   known: Figure | undefined,
 ): Pricing | null {
   const quantities = known ? [known] : possibleQuantities(row, columns);
-  const bases = known ? PRICE_BASES : [];
+  const bases = known ? printedBases(row, columns, known) : [];
   const reductions = row.figures.filter(
     figure =>
       figure.kind === 'percent' ||
@@ -72,6 +72,16 @@ function readByArithmetic(
     }
   }
   return null;
+}
+
+/** An unprinted "per 100" proves nothing: OCR reads a quantity of 2,00 as 200. */
+function printedBases(row: Row, columns: Column[], quantity: Figure): number[] {
+  const words = row.words
+    .toSpliced(quantity.position, 1)
+    .map(word => word.text);
+  const text = [...words, ...columns.map(column => column.label)].join(' ');
+  const numbers: string[] = text.match(/\d[\d.,]*%?/g) ?? [];
+  return PRICE_BASES.filter(base => numbers.includes(String(base)));
 }
 
 function readByPosition(
@@ -105,8 +115,11 @@ function readByPosition(
   if (implied && !quantity) {
     return { ...reading, quantity: implied, arithmetic: 'holds' };
   }
+  const mayBePerBase = PRICE_BASES.some(
+    base => implied && quantity?.value.eq(implied.times(base)),
+  );
   // Of two readings, the smaller one cannot flatter the unit cost.
-  if (implied && quantity?.value.gt(implied)) {
+  if (implied && quantity?.value.gt(implied) && !mayBePerBase) {
     return { ...reading, quantity: implied, arithmetic: 'fails' };
   }
   return { ...reading, arithmetic: 'fails' };

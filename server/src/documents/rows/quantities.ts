@@ -6,28 +6,33 @@ import { fold, QUANTITY, UNIT } from './vocabulary.ts';
 
 /** A quantity that says so. `10 Stk` inside a title is a pack size, and is not one. */
 export function statedQuantity(row: Row): Figure | undefined {
-  return row.figures.find(figure => {
-    const before = fold(figure.before);
-    const after = fold(figure.after);
-    const startsCell = /^[-*•]?$/.test(before);
-    const isLabelled = QUANTITY.test(
-      before.replace(/ :$/, '').split(' ').at(-1) ?? '',
-    );
-    const isMultiplier =
-      (startsCell && /^[x×]( |$)/.test(after)) ||
-      (/(^x|×)$/.test(before) && after === '');
-    const hasUnitOnly = startsCell && UNIT.test(after) && !after.includes(' ');
-    const standsAlone =
-      before === '' &&
-      after === '' &&
-      figure.value.lt(100) &&
-      figure.left > (row.cells[0]?.right ?? 0) &&
-      figure.left < (moneyIn(row).at(-1)?.left ?? 0);
-    return (
-      figure.kind === 'count' &&
-      (isLabelled || isMultiplier || hasUnitOnly || standsAlone)
-    );
-  });
+  return row.figures
+    .filter(figure => figure.kind === 'count')
+    .find(figure => isMarkedAsQuantity(figure) || standsAlone(figure, row));
+}
+
+function isMarkedAsQuantity(figure: Figure): boolean {
+  const before = fold(figure.before);
+  const after = fold(figure.after);
+  const startsCell = /^[-*•]?$/.test(before);
+  if (startsCell) {
+    const hasUnitOnly = UNIT.test(after) && !after.includes(' ');
+    return hasUnitOnly || /^[x×]( |$)/.test(after);
+  }
+  const label = before.replace(/ :$/, '').split(' ').at(-1) ?? '';
+  return QUANTITY.test(label) || (/(^x|×)$/.test(before) && after === '');
+}
+
+/** A small number in a cell of its own, between the name and the amount. */
+function standsAlone(figure: Figure, row: Row): boolean {
+  const amountPosition = moneyIn(row).at(-1)?.position ?? 0;
+  const isBetween = figure.position > 0 && figure.position < amountPosition;
+  return (
+    figure.before === '' &&
+    figure.after === '' &&
+    figure.value.lt(100) &&
+    isBetween
+  );
 }
 
 function canBeQuantity(figure: Figure): boolean {

@@ -1,7 +1,13 @@
 import type Big from 'big.js';
-import { nullIfZero, sum, sumAmounts } from '../amounts.ts';
+import {
+  nullIfZero,
+  sum,
+  sumAmounts,
+  vatInside,
+  vatOnTop,
+} from '../amounts.ts';
 import { UnreadableDocument, type PurchaseDocument } from '../document.ts';
-import { arePricesGross, vatByRate, vatInside, vatOnTop } from './basis.ts';
+import { arePricesGross, vatByRate } from './basis.ts';
 import { checkTotals } from './check.ts';
 import { readEntries, type Entry } from './entries.ts';
 import { readHeading } from './heading.ts';

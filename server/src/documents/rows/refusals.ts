@@ -2,20 +2,14 @@ import type { ImportFailure } from '@margenfox/contract';
 import { compact, difference, uniq } from 'es-toolkit';
 import { sum } from '../amounts.ts';
 import { readHeading } from './heading.ts';
+import { CREDIT_NOTE, CURRENCY_LABEL } from './headingVocabulary.ts';
 import { cellAbove, moneyIn, type Row } from './row.ts';
-import { isGoods, type Table } from './table.ts';
-import {
-  CREDIT_NOTE,
-  CURRENCY_LABEL,
-  EURO,
-  fold,
-  OTHER_CURRENCY,
-  PRICE,
-} from './vocabulary.ts';
+import { isGoods, type PricedRow, type Table } from './table.ts';
+import { EURO, fold, OTHER_CURRENCY, PRICE } from './vocabulary.ts';
 
 /** Why these rows must not become purchases, if there is a reason. */
 export function findRefusal(table: Table, rows: Row[]): ImportFailure | null {
-  if (table.priced.length === 0 && table.totals.length === 0) {
+  if (table.totals.length === 0 && !table.priced.some(isItemised)) {
     return 'noLines';
   }
   if (isCreditNote(table, rows)) {
@@ -96,8 +90,9 @@ function listsGoods({ priced, totals }: Table): boolean {
   const lastTotal = totals.at(-1)?.row.index ?? 0;
   return priced
     .filter(isGoods)
-    .some(
-      ({ columns, quantity, row }) =>
-        columns.length > 0 || quantity !== null || row.index < lastTotal,
-    );
+    .some(goods => isItemised(goods) || goods.row.index < lastTotal);
+}
+
+function isItemised({ columns, quantity }: PricedRow): boolean {
+  return columns.length > 0 || quantity !== null;
 }

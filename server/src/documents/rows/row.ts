@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { UnreadableDocument } from '../document.ts';
 import { joinWords, splitIntoCells } from './cells.ts';
 import { overlap, textOf, type Page, type Span, type Word } from './layout.ts';
 import {
@@ -9,6 +10,8 @@ import {
 } from './numbers.ts';
 import { EURO, fold, OTHER_CURRENCY } from './vocabulary.ts';
 
+// 50 pages of small print.
+const MOST_ROWS = 6000;
 const NEARBY_WORDS = 3;
 // Anything longer is a paragraph of a mail, and costly to search.
 const LONGEST_ROW = 600;
@@ -36,6 +39,9 @@ export interface Row {
 }
 
 export function parseRows(pages: Page[]): Row[] {
+  if (pages.flat().length > MOST_ROWS) {
+    throw new UnreadableDocument('tooManyPages');
+  }
   const separator = findDecimalSeparator(
     textOf(pages.flat().flatMap(row => row.words)),
   );

@@ -1,10 +1,6 @@
 import { sum } from '../amounts.ts';
-import {
-  hasColumn,
-  reachesAmountColumn,
-  readHeader,
-  type Column,
-} from './columns.ts';
+import { classify, type RowKind } from './classify.ts';
+import { reachesAmountColumn, readHeader, type Column } from './columns.ts';
 import { readPricing, type Pricing } from './pricing.ts';
 import { moneyIn, type Row } from './row.ts';
 import { totalsIn, type Total } from './totals.ts';
@@ -12,18 +8,14 @@ import { readVatNotes } from './vatSummary.ts';
 import {
   ALREADY_INCLUDED,
   CARRIED_OVER,
-  DEPOSIT,
-  DISCOUNT,
-  FEE,
   fold,
-  FREIGHT,
+  SUBTOTAL,
   VAT,
-  VOUCHER,
 } from './vocabulary.ts';
 
 /** A row that adds to what is owed, or takes from it. */
 export interface PricedRow extends Pricing {
-  kind: 'goods' | 'charge';
+  kind: RowKind;
   row: Row;
   columns: Column[];
 }
@@ -34,7 +26,7 @@ export interface Table {
   totals: Total[];
 }
 
-const UNIT_PRICE_ROW = /^\W*[\d.,]+ (\S+ )?[x×@*a] (€ )?\d+[.,]\d\d/;
+const LONGEST_UNLABELLED_LIST = 200;
 
 /** Walks down the document and sorts its rows into goods, charges and totals. */
 export function readTable(rows: Row[]): Table {
@@ -82,9 +74,11 @@ function walk(rows: Row[], findHeader: typeof readHeader): Table {
       closedBy ??= 'subtotal';
       continue;
     }
-    const isTaken = pricing?.amount === table.priced.at(-1)?.amount;
+    const belongsToRowAbove = pricing?.amount === table.priced.at(-1)?.amount;
     const kind =
-      pricing && !isTaken && classify(row, pricing, columns, closedBy);
+      pricing &&
+      !belongsToRowAbove &&
+      classify(row, pricing, columns, closedBy);
     if (kind) {
       table.priced.push({ ...pricing, kind, row, columns });
     }
@@ -126,72 +120,21 @@ function findTotals(
   closedBy: Total['kind'] | null,
 ): Total[] {
   const totals = totalsIn(row);
-  // A product may be called "Total Care".
-  if (closedBy === null && pricing?.arithmetic === 'holds') {
-    return totals.filter(
-      total =>
-        total.kind === 'subtotal' &&
-        table.priced.length > 0 &&
-        !table.headers.includes(row.above ?? row),
-    );
+  // An item may be called "Total Care", or stand right under the word "Total".
+  if (closedBy === null && pricing?.quantity && pricing.price) {
+    const isGroup = row.cells.some(cell => SUBTOTAL.test(fold(cell.text)));
+    return isGroup ? totals : [];
   }
   if (totals.length > 0 || !pricing || pricing.quantity || closedBy) {
     return totals;
   }
   // A total whose label is foreign or misread still equals the rows above it.
   const amounts = table.priced.map(priced => priced.amount.value);
-  const isSum = amounts.length > 2 && sum(amounts).eq(pricing.amount.value);
+  const isSum =
+    amounts.length > 2 &&
+    amounts.length < LONGEST_UNLABELLED_LIST &&
+    sum(amounts).eq(pricing.amount.value);
   return isSum ? [{ amount: pricing.amount.value, kind: 'subtotal', row }] : [];
-}
-
-function classify(
-  row: Row,
-  pricing: Pricing,
-  columns: Column[],
-  closedBy: Total['kind'] | null,
-): PricedRow['kind'] | null {
-  const { amount, quantity, arithmetic } = pricing;
-  const isInSentence =
-    /\p{L}{4}/u.test(amount.after.replace(/euros?/i, '')) &&
-    arithmetic !== 'holds';
-  // `2 x 2,99` on a row of its own explains the item next to it.
-  const isUnitPrice =
-    arithmetic === 'untested' && UNIT_PRICE_ROW.test(row.folded);
-  if (isInSentence || isUnitPrice) {
-    return null;
-  }
-  const namesCharge = [FREIGHT, FEE, DEPOSIT, DISCOUNT, VOUCHER].some(wording =>
-    wording.test(row.folded),
-  );
-  if (closedBy !== null) {
-    const goesOn =
-      closedBy === 'subtotal' &&
-      arithmetic === 'holds' &&
-      pricing.used.length === 3 &&
-      !VAT.test(row.folded);
-    if (namesCharge && !goesOn) {
-      return 'charge';
-    }
-    return goesOn ? 'goods' : null;
-  }
-  if (arithmetic !== 'holds' && !reachesAmountColumn(columns, amount)) {
-    return null;
-  }
-  const isTillDeposit = columns.length === 0 && DEPOSIT.test(row.folded);
-  if (
-    amount.value.lt(0) ||
-    quantity?.lte(0) ||
-    isTillDeposit ||
-    (namesCharge && !quantity)
-  ) {
-    return 'charge';
-  }
-  if (quantity) {
-    return 'goods';
-  }
-  const lacksQuantity =
-    hasColumn(columns, 'quantity') && arithmetic === 'untested';
-  return lacksQuantity || VAT.test(row.folded) ? null : 'goods';
 }
 
 /** In a tall table row, the amount can sit one line below the quantity and price. */

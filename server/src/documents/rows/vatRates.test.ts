@@ -69,3 +69,35 @@ test('net prices stay as they are under a total that includes VAT', () => {
     Summe inkl. MwSt.        11,90`);
   assert.deepEqual(linesOf(document), ['2 | Tasse | 10.00 | 0.19']);
 });
+
+test('a rate column is told from a column of tax amounts', () => {
+  const document = readText(`
+    Item      Qty    Price       Net      VAT    VAT %
+    Hammer      5    20.00    100.00    23.00    23.00`);
+  assert.deepEqual(linesOf(document), ['5 | Hammer | 100.00 | 0.23']);
+});
+
+test('lines are matched to the tax where the summary prints no bases', () => {
+  const document = readText(`
+    2 x Miel       20,00
+    5 x Bougie     15,00
+    Total HT       35,00
+    TVA 20 %        3,00
+    TVA 5,5 %       1,10`);
+  assert.deepEqual(linesOf(document), [
+    '2 | Miel | 20.00 | 0.055',
+    '5 | Bougie | 15.00 | 0.2',
+  ]);
+});
+
+test('a rate whose tax covers only part of the order is not applied to all of it', () => {
+  const document = readText(`
+    2 x Tasse            11,90
+    1 x Tee              10,70
+    Summe                22,60
+    inkl. 19% MwSt.       1,90`);
+  assert.deepEqual(linesOf(document), [
+    '2 | Tasse | 11.90 | null',
+    '1 | Tee | 10.70 | null',
+  ]);
+});

@@ -1,12 +1,19 @@
 import type Big from 'big.js';
 import { uniqBy } from 'es-toolkit';
-import { isNear, sumAmounts } from '../amounts.ts';
+import {
+  isNear,
+  sum,
+  sumAmounts,
+  VAT_ROUNDING,
+  vatInside,
+  vatOnTop,
+} from '../amounts.ts';
 import { columnAt, hasColumn } from './columns.ts';
 import type { Entry } from './entries.ts';
 import type { Figure } from './row.ts';
 import type { PricedRow } from './table.ts';
 import { isVatPercent, type VatNote } from './vatSummary.ts';
-import { VAT } from './vocabulary.ts';
+import { fold, RATE, VAT } from './vocabulary.ts';
 
 export type Rates = Map<Entry, Big>;
 
@@ -29,7 +36,11 @@ export function findRates(entries: Entry[], notes: VatNote[]): Rates {
   }
 
   const [onlyRate, secondRate] = uniqBy([...noted, ...stated.values()], String);
-  if (onlyRate && !secondRate && !hintsAtAnotherRate(entries, notes)) {
+  if (
+    onlyRate &&
+    !secondRate &&
+    !hintsAtAnotherRate(entries, notes, onlyRate)
+  ) {
     return new Map(entries.map(entry => [entry, onlyRate]));
   }
 
@@ -46,14 +57,24 @@ export function findRates(entries: Entry[], notes: VatNote[]): Rates {
   return isComplete ? matched : stated;
 }
 
-/** Two codes, or a base smaller than the lines, betray a rate that was not read. */
-function hintsAtAnotherRate(entries: Entry[], notes: VatNote[]): boolean {
+/** Two codes, or a base or tax too small for the lines, betray an unread rate. */
+function hintsAtAnotherRate(
+  entries: Entry[],
+  notes: VatNote[],
+  rate: Big,
+): boolean {
   const codes = new Set(entries.flatMap(entry => codeOf(entry.source) ?? []));
-  const bases = notes.flatMap(note => note.bases);
+  if (codes.size > 1) {
+    return true;
+  }
   const total = sumAmounts(entries);
-  return (
-    codes.size > 1 || (bases.length > 0 && bases.every(base => base.lt(total)))
-  );
+  const bases = notes.flatMap(note => note.bases);
+  if (bases.length > 0) {
+    return bases.every(base => base.lt(total));
+  }
+  const taxes = notes.flatMap(note => note.tax ?? []);
+  const leastTax = vatInside(total, rate).minus(VAT_ROUNDING);
+  return taxes.length > 0 && sum(taxes).lt(leastTax);
 }
 
 /** The mark that tills print after an amount. */
@@ -76,11 +97,13 @@ function printedRate(source: PricedRow, noted: Big[]): Big | undefined {
   const percent = row.figures
     .filter(figure => isVatPercent(figure) && !used.includes(figure))
     .find(figure => {
-      const kind = columnAt(columns, figure)?.kind;
+      const { kind, label = '' } = columnAt(columns, figure) ?? {};
       const isNoted = noted.some(rate => rate.times(100).eq(figure.value));
       if (hasColumn(columns, 'vat')) {
         // The column may hold the tax itself, and that can be 19,00 too.
-        return kind === 'vat' && (figure.kind !== 'money' || isNoted);
+        const isRate =
+          figure.kind !== 'money' || isNoted || RATE.test(fold(label));
+        return kind === 'vat' && isRate;
       }
       const isVat =
         VAT.test(row.folded) ||
@@ -103,7 +126,7 @@ function isUndiscounted(
   );
 }
 
-/** The entries without a rate that add up to a note's base, if only one set does. */
+/** The entries without a rate that give a note's base or tax, if only one set does. */
 function entriesMakingUp(
   note: VatNote,
   entries: Entry[],
@@ -112,7 +135,8 @@ function entriesMakingUp(
   const open = entries.filter(
     entry => !rates.has(entry) && !entry.amount.eq(0),
   );
-  if (note.bases.length === 0 || open.length > MOST_ENTRIES_TO_MATCH) {
+  const hasAmounts = note.bases.length > 0 || note.tax !== null;
+  if (!hasAmounts || open.length > MOST_ENTRIES_TO_MATCH) {
     return [];
   }
   const known = sumAmounts(
@@ -124,7 +148,11 @@ function entriesMakingUp(
   }
   const matches = subsets.filter(subset => {
     const total = known.plus(sumAmounts(subset));
-    return note.bases.some(base => base.eq(total));
+    const taxes = [vatOnTop(total, note.rate), vatInside(total, note.rate)];
+    return (
+      note.bases.some(base => base.eq(total)) ||
+      taxes.some(tax => note.tax?.eq(tax))
+    );
   });
   return matches.length === 1 ? matches.flat() : [];
 }

@@ -10,6 +10,8 @@ export interface VatNote {
   code: string | null;
   /** What the rate's items add up to: net and gross. */
   bases: Big[];
+  /** The tax, where it is printed without its base. */
+  tax: Big | null;
 }
 
 // Rates in use in and around our markets, so that `3 % Skonto` is not taken for one.
@@ -46,6 +48,8 @@ export function isVatPercent(figure: Figure): boolean {
 }
 
 export function readVatNotes(row: Row): VatNote[] {
+  const [amount, another] = moneyIn(row);
+  const tax = amount && !another ? amount.value : null;
   return row.figures.filter(isVatPercent).flatMap(figure => {
     const bases = findBases(row, figure);
     const isNamed =
@@ -58,7 +62,7 @@ export function readVatNotes(row: Row): VatNote[] {
       figure.kind === 'percent' &&
       (isNamed || (code !== null && figure.position <= 2));
     return isStated || bases.length > 0
-      ? [{ rate: figure.value.div(100), code, bases }]
+      ? [{ rate: figure.value.div(100), code, bases, tax }]
       : [];
   });
 }

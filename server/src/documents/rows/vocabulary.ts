@@ -6,11 +6,11 @@ export function fold(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
-function anywhere(...parts: string[]): RegExp {
+export function anywhere(...parts: string[]): RegExp {
   return new RegExp(`(?<![a-z])(?:${parts.join('|')})(?![a-z])`);
 }
 
-function atStart(...parts: string[]): RegExp {
+export function atStart(...parts: string[]): RegExp {
   return new RegExp(`^[^a-z]*(?:${parts.join('|')})(?![a-z])`);
 }
 
@@ -42,6 +42,13 @@ export const PRICE = anywhere(
   'prezzo|importo|(sub)?totale|imponibile|valore',
   'precio|importe|neto',
 );
+export const UNIT_PRICE = atStart(
+  '(einzel|stuck|grund)preis',
+  'unit price|price each',
+  'prix unitaire',
+  'prezzo unitario',
+  'precio unitario',
+);
 export const BARCODE = anywhere('ean|gtin|upc|isbn|barcode|barres?|barras');
 export const NOT_A_BARCODE = anywhere(
   'gln|iln|iban|siret|tel|telefon|fax|imei|serien[a-z]*|serial',
@@ -61,6 +68,7 @@ export const VAT = anywhere(
   'i\\.?v\\.?a|impost[ae]|aliquota',
   'impuestos?|cuota',
 );
+export const RATE = /%|satz|rate|taux|aliquota|tipo/;
 export const WITH = anywhere(
   'inkl|inklusive|mit|enthalt[a-z]*|davon',
   'inc|incl|includ(es|ed|ing)',
@@ -145,66 +153,7 @@ export const VOUCHER = anywhere(
   'cupon',
 );
 
-export const CREDIT_NOTE = atStart(
-  '(storno|rechnungs)?gutschrift(s?(nummer|nr))?|stornorechnung|rechnungskorrektur|korrekturrechnung',
-  'credit (note|memo)',
-  '(facture d.)?avoir',
-  'nota (di )?(ac)?credito',
-  'factura (rectificativa|de abono)|nota de (credito|abono)|abono',
-);
-export const INVOICE = anywhere(
-  '[a-z]*rechnungs?(nummer|nr)?|beleg(nummer|nr)?',
-  'invoice',
-  'facture',
-  'fattura|documento',
-  'factura',
-);
-export const ORDER = anywhere(
-  'bestell(ung|nummer|nr)?|bon',
-  'order|receipt',
-  'commande|ticket',
-  'ordine',
-  'pedido',
-);
-export const INVOICE_DATE = anywhere(
-  '(rechnungs|beleg|ausstellungs)-?datum',
-  '(invoice|issue) date|date of issue',
-  'date (de (la )?factur[a-z]+|d.emission)',
-  'data (della )?(fattura|documento)',
-  'fecha (de (la )?)?(factura|emision|expedicion)',
-);
-export const OTHER_DATE = anywhere(
-  '(liefer|leistungs|fallig|bestell)[a-z]*|zahlbar|bis',
-  'due|delivery|until|order',
-  'echeance|livraison|commande',
-  'scadenza|consegna|ordine|ddt',
-  'vencimiento|entrega|pedido',
-);
-export const SELLER = anywhere(
-  'verkauft von',
-  'sold by',
-  'vendu par',
-  'venduto da',
-  'vendido por',
-);
-export const BUYER = atStart(
-  'kaufer|kunde|(rechnungs|liefer)(adresse|anschrift|empfanger)',
-  '(bill|billed|ship|invoice) to|customer|buyer',
-  'client|adresse de|facture a',
-  'cliente|destinatario|spett',
-  'facturar a|datos del cliente',
-);
-export const CURRENCY_LABEL = anywhere(
-  '(rechnungs)?wahrung|preise|betrage',
-  'currency|prices|amounts',
-  'devise|montants',
-  'valuta|divisa|prezzi|importi',
-  'moneda|precios|importes',
-);
-
 // These match printed text, since folding would turn codes into common words.
 export const EURO = /€|\bEUR\b|\b[Ee]uros?\b/;
 export const OTHER_CURRENCY =
   /[$£¥₺₹]|\b(USD|GBP|CHF|PLN|CZK|SEK|DKK|NOK|HUF|RON|CNY|RMB|HKD|JPY|CAD|AUD|TRY|INR|AED|kr)\b|\b(zł|Kč)(?!\p{L})/u;
-export const LEGAL_FORM =
-  /\s(GmbH( & Co\.? KG)?|GMBH|AG|KG|UG|OHG|GbR|e\.\s?K\.|Ltd\.?|Limited|LLC|Inc\.?|SARL|SASU?|EURL|S\.?[àa] ?r\.l\.|S\.?[Rr]\.?[Ll]\.?|S\.?[Pp]\.?[Aa]\.?|S\.n\.c\.|S\.[Aa]\.[Ss]\.|S\.?[AL]\.?(U\.?)?|B\.?V\.?)(?![\p{L}\d])/u;

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { noop } from 'es-toolkit';
 import { createWorker, OEM, PSM, type Line, type Word } from 'tesseract.js';
+import { UnreadableDocument } from '../document.ts';
 import type { Page, TextRow } from '../rows/layout.ts';
 import { evenOutLight, levelText } from './cleanUp.ts';
 import { decodeUpright, fitInside, toSharp } from './image.ts';
@@ -18,6 +19,8 @@ const LANGUAGE_FOLDER = path.join(
 );
 const READING_WIDTH = 2800;
 const READING_HEIGHT = 5000;
+// No receipt is narrower, and the filters fail on a sliver.
+const NARROWEST_PROPORTION = 20;
 const LOWEST_CONFIDENCE = 50;
 const MOST_ENLARGEMENT = 2;
 
@@ -52,8 +55,15 @@ export async function recognisePage(
   }
 }
 
-export async function prepare(picture: Buffer): Promise<Buffer> {
+async function prepare(picture: Buffer): Promise<Buffer> {
   const photo = await decodeUpright(picture);
+  const proportion = Math.max(
+    photo.width / photo.height,
+    photo.height / photo.width,
+  );
+  if (proportion > NARROWEST_PROPORTION) {
+    throw new UnreadableDocument('noLines');
+  }
   const width = Math.min(
     READING_WIDTH,
     Math.round(photo.width * MOST_ENLARGEMENT),
