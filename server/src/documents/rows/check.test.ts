@@ -60,3 +60,14 @@ test('a price per 100 that the header states is checked', () => {
     Summe                              9,00`);
   assert.equal(gapOf(document), '0.00');
 });
+
+test('totals side by side under their labels are checked', () => {
+  const document = readText(`
+    Concepto    Cantidad    Precio    Importe
+    Peonza            10      4,00      40,00
+
+    Base imponible    % IVA    Cuota    Total
+             40,00       21     8,40    48,40`);
+  assert.deepEqual(linesOf(document), ['10 | Peonza | 40.00 | 0.21']);
+  assert.equal(gapOf(document), '0.00');
+});

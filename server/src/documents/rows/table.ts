@@ -121,7 +121,9 @@ function findTotals(
 ): Total[] {
   const totals = totalsIn(row);
   // An item may be called "Total Care", or stand right under the word "Total".
-  if (closedBy === null && pricing?.quantity && pricing.price) {
+  const isItem =
+    pricing?.quantity && pricing.price && !isVatSummary(row, table);
+  if (closedBy === null && isItem) {
     const isGroup = row.cells.some(cell => SUBTOTAL.test(fold(cell.text)));
     return isGroup ? totals : [];
   }
