@@ -1,7 +1,22 @@
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
-const port = z.coerce.number().int().min(0).max(65535);
+const count = z
+  .string()
+  .regex(/^\d+$/, 'Expected a whole number')
+  .transform(Number);
+
+const port = count.pipe(z.number().max(65535));
+
+const webAddress = z
+  .string()
+  .pipe(z.url({ protocol: /^https?$/, error: 'Expected https://…' }));
+
+const smtpAddress = z
+  .string()
+  .pipe(
+    z.url({ protocol: /^smtps?$/, error: 'Expected smtps://… or smtp://…' }),
+  );
 
 const key = z
   .string()
@@ -17,8 +32,8 @@ export const environmentSchema = z.object({
   DATABASE_URL: z.string(),
   HOST: z.string().default('0.0.0.0'),
   PORT: port.default(3000),
-  PUBLIC_URL: z.url().transform(url => new URL(url).origin),
-  PROXY_HOPS: z.coerce.number().int().min(0),
+  PUBLIC_URL: webAddress.transform(url => new URL(url).origin),
+  PROXY_HOPS: count,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   SIGNING_KEY: key,
   ENCRYPTION_KEY: key,
@@ -26,16 +41,16 @@ export const environmentSchema = z.object({
   AMAZON_APPLICATION_ID: z.string(),
   AMAZON_CLIENT_ID: z.string(),
   AMAZON_CLIENT_SECRET: z.string(),
-  AMAZON_API_URL: z.url().default('https://sellingpartnerapi-eu.amazon.com'),
-  AMAZON_TOKEN_URL: z.url().default('https://api.amazon.com/auth/o2/token'),
-  AMAZON_CONSENT_URL: z
-    .url()
-    .default('https://sellercentral-europe.amazon.com/apps/authorize/consent'),
+  AMAZON_API_URL: webAddress.default('https://sellingpartnerapi-eu.amazon.com'),
+  AMAZON_TOKEN_URL: webAddress.default('https://api.amazon.com/auth/o2/token'),
+  AMAZON_CONSENT_URL: webAddress.default(
+    'https://sellercentral-europe.amazon.com/apps/authorize/consent',
+  ),
 
   APPLE_CLIENT_IDS: list,
   GOOGLE_CLIENT_IDS: list,
 
-  SMTP_URL: z.url(),
+  SMTP_URL: smtpAddress,
   MAIL_FROM: z.string(),
   CASE_DESK_EMAIL: z.email().optional(),
   ORDER_MAIL_PORT: port.optional(),
@@ -44,15 +59,19 @@ export const environmentSchema = z.object({
 
 export type Environment = z.infer<typeof environmentSchema>;
 
-/** Throws with every setting that is missing or wrong. An empty one counts as missing. */
-export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
-  const result = environmentSchema.safeParse(
+/** An empty setting counts as missing. No message repeats a value, which may be a secret. */
+export function readEnvironment(
+  variables: NodeJS.ProcessEnv,
+): z.ZodSafeParseResult<Environment> {
+  return environmentSchema.safeParse(
     omitBy({ ...variables }, value => !value),
+    { error: issue => (issue.input === undefined ? 'Not set' : undefined) },
   );
-  if (!result.success) {
-    throw new Error(
-      `The settings are incomplete (see .env.example):\n${z.prettifyError(result.error)}`,
-    );
-  }
-  return result.data;
+}
+
+export function describeProblems({ issues }: z.ZodError): string {
+  return [
+    'The server cannot start with these settings (see .env.example):',
+    ...issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`),
+  ].join('\n');
 }

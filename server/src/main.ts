@@ -1,49 +1,16 @@
 import closeWithGrace from 'close-with-grace';
-import { publicIssuers } from './access/identityTokens.ts';
-import { PUBLISHED_PACE } from './amazon/transport/operations.ts';
-import { createMailDesk } from './cases/desk.ts';
-import { readEnvironment } from './environment.ts';
-import { createLog } from './log.ts';
-import { createSmtpMailer } from './mailer.ts';
+import { describeProblems, readEnvironment } from './environment.ts';
 import { createServer } from './server.ts';
+import { setupFrom } from './setup.ts';
 
-const env = readEnvironment(process.env);
-const log = createLog(env.LOG_LEVEL);
-const mailer = createSmtpMailer(env.SMTP_URL, env.MAIL_FROM);
-const orderMailDomain =
-  env.ORDER_MAIL_DOMAIN ?? new URL(env.PUBLIC_URL).hostname;
+const environment = readEnvironment(process.env);
+if (!environment.success) {
+  console.error(describeProblems(environment.error));
+  process.exit(1);
+}
 
-const server = await createServer({
-  databaseUrl: env.DATABASE_URL,
-  host: env.HOST,
-  port: env.PORT,
-  publicUrl: env.PUBLIC_URL,
-  proxyHops: env.PROXY_HOPS,
-  signingKey: env.SIGNING_KEY,
-  encryptionKey: env.ENCRYPTION_KEY,
-  amazonSettings: {
-    apiUrl: env.AMAZON_API_URL,
-    tokenUrl: env.AMAZON_TOKEN_URL,
-    consentUrl: env.AMAZON_CONSENT_URL,
-    applicationId: env.AMAZON_APPLICATION_ID,
-    clientId: env.AMAZON_CLIENT_ID,
-    clientSecret: env.AMAZON_CLIENT_SECRET,
-    pace: PUBLISHED_PACE,
-  },
-  identityIssuers: publicIssuers({
-    apple: env.APPLE_CLIENT_IDS,
-    google: env.GOOGLE_CLIENT_IDS,
-  }),
-  mailer,
-  caseDesk: env.CASE_DESK_EMAIL
-    ? createMailDesk(mailer, env.CASE_DESK_EMAIL)
-    : null,
-  orderMail: env.ORDER_MAIL_PORT
-    ? { domain: orderMailDomain, port: env.ORDER_MAIL_PORT }
-    : null,
-  clock: { now: () => new Date() },
-  log,
-});
+const server = await createServer(setupFrom(environment.data));
+const { log } = server.context;
 
 closeWithGrace({ delay: 20_000, logger: log }, async ({ err }) => {
   if (err) {
