@@ -34,11 +34,13 @@ export async function createServer(setup: ServerSetup): Promise<Server> {
     context,
     app,
     async start() {
-      await app.listen({ host: setup.host, port: setup.port });
+      await app.ready();
       stops.push(await startWorker(context, pool, ROUTINES));
       if (setup.orderMail) {
         stops.push(await startMailReceiver(context, setup.orderMail.port));
       }
+      // Last, so that a healthy answer means that every part has started.
+      await app.listen({ host: setup.host, port: setup.port });
     },
     async stop() {
       shutdown.abort();

@@ -1,8 +1,9 @@
 import { groupBy } from 'es-toolkit';
-import { Logger, run, type Task } from 'graphile-worker';
+import type { Task } from 'graphile-worker';
 import type pg from 'pg';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
+import { startLane } from './lane.ts';
 import type { Lane, Routine } from './routine.ts';
 import { runRoutine } from './runRoutine.ts';
 import { enrolSellers, sweep } from './schedule.ts';
@@ -48,37 +49,28 @@ export async function startWorker(
     routines.map(routine => routine.name),
   );
 
-  const logger = new Logger(
-    () => (level, message) =>
-      level === 'error' ? log.error(message) : log.debug(message),
-  );
-  const lanes = groupBy(routines, routine => routine.lane);
-  const runners = await Promise.all(
-    WORKERS.map(([lane, concurrency]) =>
-      run({
-        pgPool: pool,
-        concurrency,
-        logger,
-        noHandleSignals: true,
-        pollInterval: SWEEP_EVERY_MS,
-        parsedCronItems: [],
-        taskList: Object.fromEntries(
-          lanes[lane].map(routine => [
-            routine.name,
-            taskFor(context, routine, routines),
-          ]),
-        ),
-      }),
-    ),
-  );
+  const routinesOf = groupBy(routines, routine => routine.lane);
+  const lanes = WORKERS.map(([lane, concurrency]) => {
+    const tasks = routinesOf[lane].map(routine => [
+      routine.name,
+      taskFor(context, routine, routines),
+    ]);
+    return startLane(context, pool, Object.fromEntries(tasks), concurrency);
+  });
+
+  async function keepGoing(): Promise<void> {
+    await sweep(context);
+    // The sweep has shown that the database answers.
+    lanes.forEach(lane => lane.renewIfBroken());
+  }
 
   await sweep(context);
   const sweeping = setInterval(() => {
-    sweep(context).catch(err => log.warn({ err }, 'Could not sweep'));
+    keepGoing().catch(err => log.warn({ err }, 'Could not sweep'));
   }, SWEEP_EVERY_MS);
 
   return async () => {
     clearInterval(sweeping);
-    await Promise.all(runners.map(runner => runner.stop()));
+    await Promise.all(lanes.map(lane => lane.stop()));
   };
 }
