@@ -32,6 +32,12 @@ const nextDay: Scenario = async (stack, account) => {
   return `For the server it is now ${marketDayOf(stack.clock.now())}.`;
 };
 
+const consentRevoked: Scenario = async (stack, account) => {
+  account.local.consentRevoked = true;
+  await syncNow(stack, account);
+  return 'The seller has withdrawn their consent. Reconnect from the app.';
+};
+
 export const SCENARIOS: Record<string, Scenario> = {
   sale,
   'buy-box-lost': buyBoxLost,
@@ -42,4 +48,5 @@ export const SCENARIOS: Record<string, Scenario> = {
   reimbursed,
   'too-low': tooLow,
   'next-day': nextDay,
+  'consent-revoked': consentRevoked,
 };

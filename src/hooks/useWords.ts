@@ -1,7 +1,7 @@
 import type { Language } from '@margenfox/contract';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { languageOf } from '../shared/i18n/i18n';
+import { i18n, languageOf } from '../shared/i18n/i18n';
 import { usePreferences } from '../shared/services/preferences';
 import { FORMATS, type Format } from '../shared/utils/format';
 
@@ -13,7 +13,7 @@ export interface Words {
 
 /** Texts, numbers and dates in the user's language. */
 export function useWords(): Words {
-  const { t } = useTranslation();
+  const { t } = useTranslation(undefined, { i18n });
   const language = usePreferences(languageOf);
   return { t, format: FORMATS[language], language };
 }

@@ -21,7 +21,7 @@ interface DeskItem {
   message: Message;
 }
 
-const querystring = z.object({ token: z.string() });
+const querystring = z.looseObject({ token: z.string() });
 
 /** What the signed link stands for, checked again this moment. Null if it has been withdrawn. */
 async function loadItem(

@@ -77,11 +77,11 @@ export function Chips<Value>({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  group: { rowGap: 0 },
+  group: { rowGap: 0, columnGap: 6 },
   chip: {
     borderRadius: radius.pill,
     borderWidth: 1,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 10,
     paddingVertical: space.sm,
   },
 });

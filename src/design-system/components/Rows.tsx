@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../icons/Icon';
 import { useTheme } from '../theme';
 import type { Status } from '../tokens/colors';
@@ -71,11 +71,21 @@ export function SwitchRow({
 }: SwitchProps): ReactNode {
   const { colors } = useTheme();
   const indicator = (
-    <Column aria-hidden style={styles.inert}>
-      <Switch
-        value={value}
-        trackColor={{ true: colors.ink.link, false: colors.fieldBorder }}
-        thumbColor={colors.ink.onAction}
+    <Column
+      align={value ? 'flex-end' : 'flex-start'}
+      style={[
+        styles.track,
+        {
+          backgroundColor: value ? colors.ink.link : colors.recessed,
+          borderColor: value ? colors.ink.link : colors.fieldBorder,
+        },
+      ]}
+    >
+      <View
+        style={[
+          styles.knob,
+          { backgroundColor: value ? colors.card : colors.fieldBorder },
+        ]}
       />
     </Column>
   );
@@ -131,5 +141,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   choice: { borderRadius: radius.control, borderWidth: 1 },
-  inert: { pointerEvents: 'none' },
+  track: { width: 48, padding: 3, borderWidth: 1.5, borderRadius: radius.pill },
+  knob: { width: 20, height: 20, borderRadius: radius.pill },
 });

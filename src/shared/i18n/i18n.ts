@@ -1,6 +1,5 @@
 import { languageSchema, type Language } from '@margenfox/contract';
-import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { createInstance } from 'i18next';
 import { findBestLanguageTag } from 'react-native-localize';
 import { usePreferences, type Preferences } from '../services/preferences';
 import { de } from './de';
@@ -19,7 +18,9 @@ export function languageOf({ language }: Preferences): Language {
   return findBestLanguageTag(languageSchema.options)?.languageTag ?? 'en';
 }
 
-i18next.use(initReactI18next).init({
+export const i18n = createInstance();
+
+i18n.init({
   lng: languageOf(usePreferences.getState()),
   resources: { de: { translation: de }, en: { translation: en } },
   // Text is never rendered as markup.
@@ -27,7 +28,7 @@ i18next.use(initReactI18next).init({
 });
 
 usePreferences.subscribe(preferences => {
-  if (i18next.language !== languageOf(preferences)) {
-    i18next.changeLanguage(languageOf(preferences));
+  if (i18n.language !== languageOf(preferences)) {
+    i18n.changeLanguage(languageOf(preferences));
   }
 });

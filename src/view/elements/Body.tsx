@@ -25,7 +25,7 @@ import { useSession } from '../../shared/context/contexts';
 import { NoData, SavedDataNotice } from './ReadStates';
 import { useBottomCover } from './Screen';
 
-const MAIN_ACTION_ROOM = 64;
+const MAIN_ACTION_ROOM = 72;
 
 function usePadding(extraBottom = 0): ViewStyle {
   const { gutter } = useTheme();
@@ -77,11 +77,11 @@ export function Body({
   const cover = useBottomCover();
   const actionRoom = mainAction ? MAIN_ACTION_ROOM : 0;
   const padding = usePadding(actionRoom);
-  const actionPlace = {
-    left: gutter,
-    right: gutter,
-    bottom: cover + space.sm,
+  const actionBar = {
+    paddingHorizontal: gutter,
+    paddingBottom: cover + space.sm,
     backgroundColor: colors.canvas,
+    borderColor: colors.faintBorder,
   };
   return (
     <>
@@ -96,7 +96,7 @@ export function Body({
       {mainAction && (
         <KeyboardStickyView
           offset={{ opened: cover }}
-          style={[styles.mainAction, actionPlace]}
+          style={[styles.actionBar, actionBar]}
         >
           <Button variant="main" {...mainAction} />
         </KeyboardStickyView>
@@ -188,5 +188,12 @@ export function ListBody<Item>({
 
 const styles = StyleSheet.create({
   item: { paddingBottom: space.md },
-  mainAction: { position: 'absolute', borderRadius: radius.pill },
+  actionBar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+  },
 });

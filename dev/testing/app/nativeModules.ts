@@ -1,0 +1,20 @@
+import { jest } from '@jest/globals';
+
+// Each library's own stand-in for its native half. Nothing of ours is mocked.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-localize', () => ({
+  ...require('react-native-localize/mock'),
+  findBestLanguageTag: () => ({ languageTag: 'en' }),
+}));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
