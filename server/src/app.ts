@@ -5,14 +5,14 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import { accessRoutes } from './access/routes.ts';
 import { accountRoutes } from './account/routes.ts';
 import { caseRoutes } from './cases/routes.ts';
 import type { Context } from './context.ts';
 import type { App } from './http/app.ts';
 import { answerErrors } from './http/errors.ts';
-import { guardRoutes, PUBLIC } from './http/guard.ts';
+import { guardRoutes } from './http/guard.ts';
+import { healthRoutes } from './http/health.ts';
 import { describeApi } from './http/openApi.ts';
 import { importRoutes } from './imports/routes.ts';
 import { lossRoutes } from './losses/routes.ts';
@@ -26,6 +26,7 @@ import { quoteRoutes } from './quotes/routes.ts';
 const MAX_BODY_BYTES = 64 * 1024;
 
 const FEATURES = [
+  healthRoutes,
   accessRoutes,
   accountRoutes,
   overviewRoutes,
@@ -54,10 +55,6 @@ export async function buildApp(context: Context): Promise<App> {
   guardRoutes(app, context);
   await describeApi(app);
 
-  app.get('/health', { config: PUBLIC, logLevel: 'warn' }, async () => {
-    await sql`select 1`.execute(context.db);
-    return { status: 'ok' };
-  });
   for (const routes of FEATURES) {
     // Its own scope keeps a feature's body parsers and hooks to itself.
     app.register(async (scope: App) => routes(scope, context));

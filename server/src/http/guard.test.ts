@@ -162,3 +162,27 @@ test('the same requests find their subject when its owner sends them', async () 
     deletionsLast,
   );
 });
+
+test('the OpenAPI description covers every route but itself and the pages', () => {
+  const described = Object.entries(stack.app.swagger().paths ?? {}).flatMap(
+    ([path, operations]) =>
+      Object.keys(operations ?? {}).map(
+        method => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/, ':$1')}`,
+      ),
+  );
+  const undescribed = routes
+    .filter(route => !described.includes(route))
+    .map(route => route.split(' ')[1]);
+  assert.deepEqual(
+    new Set(undescribed),
+    new Set([
+      '/connect',
+      '/connect/done',
+      '/desk',
+      '/openapi.json',
+      '/password',
+      '/reset-password',
+      '/sign-up',
+    ]),
+  );
+});

@@ -1,9 +1,13 @@
 import swagger from '@fastify/swagger';
 import { refusalSchema } from '@margenfox/contract';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import manifest from '../../package.json' with { type: 'json' };
 import type { App } from './app.ts';
 import { PUBLIC } from './guard.ts';
+
+/** The answer of every route that declares none. */
+const NO_CONTENT = { 204: z.undefined() };
 
 /** Serves an OpenAPI description, made from the contract's schemas on the routes. */
 export async function describeApi(app: App): Promise<void> {
@@ -20,7 +24,7 @@ export async function describeApi(app: App): Promise<void> {
         ...described.schema,
         response: Object.assign(
           { '4xx': refusalSchema },
-          described.schema?.response,
+          described.schema?.response ?? NO_CONTENT,
         ),
         security: isPublic ? [] : [{ session: [] }],
       };
