@@ -12,7 +12,7 @@ import type { DevClock } from './clock.ts';
 import { createInstantDesk } from './desk.ts';
 import { createLocalIssuer, type LocalIssuer } from './identityIssuer.ts';
 
-const QUICK_PACE: Pace = {
+export const QUICK_PACE: Pace = {
   rateOf: () => ({ perSecond: 1000, burst: 1000 }),
   reportPollMs: 1,
   firstRetryMs: 1,
@@ -72,7 +72,9 @@ export async function createStack({
   const { clock } = setup;
   const url = `http://127.0.0.1:${setup.port}`;
   const issuer = await createLocalIssuer(clock);
+  // The local Amazon has no sign-in, so whoever has withdrawn their consent is taken to be reconnecting.
   const newSeller = () =>
+    world.sellers.find(seller => seller.consentRevoked) ??
     addFreshSeller(world, clock.now().getTime(), NEW_SELLER_DAYS);
   const amazon = await startLocalAmazon({
     world,
