@@ -5,9 +5,6 @@ import {
   UnreadableDocument,
   type PurchaseDocument,
 } from '../documents/document.ts';
-import { readFile } from '../documents/readFile.ts';
-import { readMail } from '../documents/readMail.ts';
-import { readScan } from '../documents/readScan.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Routine } from '../jobs/routine.ts';
 import {
@@ -22,9 +19,13 @@ import {
 const MAX_ATTEMPTS = 3;
 const PROGRESS_EVERY_MS = 500;
 
+/** The PDF, image and OCR libraries would double the time that the server takes to start. */
+const loadReaders = () => import('./readers.ts');
+
 async function readOrRefuse(
   content: Buffer,
 ): Promise<PurchaseDocument | 'needsOcr'> {
+  const { readFile } = await loadReaders();
   try {
     return await readFile(content);
   } catch (error) {
@@ -93,6 +94,7 @@ export const documentsRoutine: Routine = {
     }
 
     const { id, source, content, attempts } = waiting;
+    const { readMail, readScan } = await loadReaders();
     try {
       if (!content || attempts > MAX_ATTEMPTS) {
         throw new UnreadableDocument('brokenFile');

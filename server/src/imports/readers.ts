@@ -1,0 +1,3 @@
+export { readFile } from '../documents/readFile.ts';
+export { readMail } from '../documents/readMail.ts';
+export { readScan } from '../documents/readScan.ts';
