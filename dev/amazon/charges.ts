@@ -5,6 +5,7 @@ import {
   type Market,
 } from '@margenfox/contract';
 import Big, { type BigSource } from 'big.js';
+import { memoize } from 'es-toolkit';
 import type { CatalogEntry } from './world.ts';
 
 const CROSS_BORDER_FACTOR = '1.4';
@@ -34,11 +35,16 @@ export function unitFeesOf(
   };
 }
 
+/** Exact division is slow, and the same few amounts come up again and again. */
+const vatInMarket = memoize((market: Market) =>
+  memoize((gross: string) => toCents(vatIn(gross, standardVatRate(market)))),
+);
+
 export function chargeOf(
   market: Market,
   unitPrice: BigSource,
   units: BigSource,
 ): { gross: string; vat: string } {
   const gross = toCents(Big(unitPrice).times(units));
-  return { gross, vat: toCents(vatIn(gross, standardVatRate(market))) };
+  return { gross, vat: vatInMarket(market)(gross) };
 }

@@ -1,4 +1,5 @@
 import type { Market, ProductStatus } from '@margenfox/contract';
+import { createFinder } from './finder.ts';
 
 // What the local Amazon knows. It is plain data, so it can be saved as JSON;
 // times are milliseconds since 1970.
@@ -137,11 +138,10 @@ export function entryOf(world: World, asin: string): CatalogEntry {
   return found(world.catalog[asin], `product ${asin}`);
 }
 
+const findListing = createFinder<Listing>(listing => listing.sku);
+
 export function listingOf(seller: LocalSeller, sku: string): Listing {
-  return found(
-    seller.listings.find(listing => listing.sku === sku),
-    `listing ${sku}`,
-  );
+  return found(findListing(seller.listings, sku), `listing ${sku}`);
 }
 
 export function iso(time: number): string {

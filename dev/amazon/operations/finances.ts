@@ -1,11 +1,17 @@
 import { sumOf } from '@margenfox/contract';
 import Big, { type BigSource } from 'big.js';
 import { MARKETPLACE_IDS } from '../../../server/src/amazon/marketplaces.ts';
-import { AmazonRefusal, paged, type Call } from '../call.ts';
+import { AmazonRefusal, createPager, type Call } from '../call.ts';
 import { chargeOf, unitFeesOf } from '../charges.ts';
+import { createFinder } from '../finder.ts';
 import { entryOf, found, iso, type LocalSeller, type Order } from '../world.ts';
 
 const TWO_MINUTES = 120_000;
+
+type Refund = LocalSeller['refunds'][number];
+
+const findOrder = createFinder<Order>(({ id, sku }) => `${id} ${sku}`);
+const pageOfEvents = createPager<Order | Refund>();
 
 interface Node {
   breakdownType: string;
@@ -98,14 +104,9 @@ function shipmentOf({ world, seller }: Call, order: Order): unknown {
   ]);
 }
 
-function refundOf(
-  { seller }: Call,
-  refund: LocalSeller['refunds'][number],
-): unknown {
+function refundOf({ seller }: Call, refund: Refund): unknown {
   const order = found(
-    seller.orders.find(
-      ({ id, sku }) => id === refund.orderId && sku === refund.sku,
-    ),
+    findOrder(seller.orders, `${refund.orderId} ${refund.sku}`),
     'order',
   );
   return transaction(
@@ -129,14 +130,14 @@ export function listTransactions(call: Call): unknown {
     );
   }
 
-  const orders = seller.orders.filter(
-    order => !order.cancelled && order.postedAt >= from && order.postedAt < to,
-  );
-  const refunds = seller.refunds.filter(
-    refund => refund.at >= from && refund.at < to,
-  );
-  const { items, nextToken } = paged(
-    [...orders, ...refunds],
+  const isInSpan = (time: number) => time >= from && time < to;
+  const { items, nextToken } = pageOfEvents(
+    () => [
+      ...seller.orders.filter(
+        order => !order.cancelled && isInSpan(order.postedAt),
+      ),
+      ...seller.refunds.filter(refund => isInSpan(refund.at)),
+    ],
     query.nextToken,
     500,
   );

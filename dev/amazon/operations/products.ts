@@ -1,8 +1,21 @@
 import { sortBy } from 'es-toolkit';
-import { AmazonRefusal, marketFor, paged, type Call } from '../call.ts';
-import { entryOf, iso } from '../world.ts';
+import {
+  AmazonRefusal,
+  createPager,
+  marketFor,
+  paged,
+  type Call,
+} from '../call.ts';
+import { entryOf, iso, type Listing } from '../world.ts';
 
 const SEARCH_LIMIT = 1000;
+
+interface FoundListing extends Listing {
+  /** How many were found, counting those past the limit. */
+  ofResults: number;
+}
+
+const pageOfListings = createPager<FoundListing>();
 
 const SUPPRESSION = {
   code: '18027',
@@ -72,18 +85,23 @@ export function searchListingsItems({
   }
   const market = marketFor(query.marketplaceIds);
   const createdAfter = Date.parse(query.createdAfter ?? iso(0));
-  const all = seller.listings.filter(
-    listing =>
-      listing.createdAt >= createdAfter &&
-      market in entryOf(world, listing.asin).prices,
-  );
-  const { items, nextToken } = paged(
-    sortBy(all, ['createdAt']).slice(0, SEARCH_LIMIT),
+  function search(): FoundListing[] {
+    const all = seller.listings.filter(
+      listing =>
+        listing.createdAt >= createdAfter &&
+        market in entryOf(world, listing.asin).prices,
+    );
+    return sortBy(all, ['createdAt'])
+      .slice(0, SEARCH_LIMIT)
+      .map(listing => ({ ...listing, ofResults: all.length }));
+  }
+  const { items, nextToken } = pageOfListings(
+    search,
     query.pageToken,
     Number(query.pageSize),
   );
   return {
-    numberOfResults: all.length,
+    numberOfResults: items[0]?.ofResults ?? 0,
     pagination: { nextToken },
     items: items.map(({ sku, asin, status, createdAt }) => ({
       sku,
