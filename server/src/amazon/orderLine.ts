@@ -53,8 +53,8 @@ export function orderMoney(
   { gross, tax, extras, isDiscounted }: StatedMoney,
 ): OrderMoney {
   // The tax of a discounted line can be that of its full price.
-  const mostVat = vatIn(gross, standardVatRate(market));
-  const vat = isDiscounted && tax.gt(mostVat) ? mostVat : tax;
+  const mostVat = isDiscounted ? vatIn(gross, standardVatRate(market)) : tax;
+  const vat = tax.gt(mostVat) ? mostVat : tax;
   return {
     orderGross: toCents(gross),
     orderVat: vat.gt(0) ? toCents(vat) : null,

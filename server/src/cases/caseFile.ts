@@ -1,9 +1,9 @@
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../db/database.ts';
 import { isAnyOf } from '../db/rows.ts';
 import { notFound } from '../http/refusal.ts';
-import type { LossDetails } from '../losses/lossView.ts';
+import { loadLossesById, type LossDetails } from '../losses/lossView.ts';
 
 export type CaseRow = Selectable<Tables['cases']>;
 export type Message = Selectable<Tables['caseMessages']>;
@@ -18,16 +18,10 @@ export async function toCaseFiles(
   db: Database,
   cases: CaseRow[],
 ): Promise<CaseFile[]> {
-  const losses = await db
-    .selectFrom('lossDetails')
-    .selectAll()
-    .where(
-      isAnyOf(
-        'id',
-        cases.map(row => row.lossId),
-      ),
-    )
-    .execute();
+  const lossesById = await loadLossesById(
+    db,
+    cases.map(row => row.lossId),
+  );
   const messages = await db
     .selectFrom('caseMessages')
     .selectAll()
@@ -39,7 +33,6 @@ export async function toCaseFiles(
     )
     .orderBy('position')
     .execute();
-  const lossesById = keyBy(losses, loss => loss.id);
   const messagesByCase = groupBy(messages, message => message.caseId);
   return cases.flatMap(row => {
     const loss = lossesById[row.lossId];

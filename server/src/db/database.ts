@@ -34,6 +34,8 @@ export function createPool(databaseUrl: string, log: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: MAX_CONNECTIONS,
     types,
+    // Compiling a query takes PostgreSQL longer than running ours does.
+    options: '-c jit=off',
   });
   // Without listeners, a restart of PostgreSQL would end this process.
   const report = (err: Error) =>

@@ -14,10 +14,24 @@ import { mapPage, readPage } from '../db/paging.ts';
 import type { LossKind } from '../db/tables/claims.ts';
 import { notFound } from '../http/refusal.ts';
 import { marketDayOf } from '../time.ts';
-import { amountFor, toLoss, type LossDetails } from './lossView.ts';
+import {
+  amountFor,
+  loadLossesById,
+  toLoss,
+  type LossDetails,
+} from './lossView.ts';
 import { AUTO_OPENABLE, checkedAtOf, isCurrent } from './windows.ts';
 
 type LossQuery = SelectQueryBuilder<Tables, 'lossDetails', LossDetails>;
+type IdQuery = SelectQueryBuilder<Tables, 'losses', { id: string }>;
+
+function owedLosses(db: Database, sellerId: string, kind: LossKind): IdQuery {
+  return db
+    .selectFrom('losses')
+    .select('id')
+    .where(eb => eb.and({ sellerId, kind }))
+    .where('owedUnits', '>', 0);
+}
 
 function lossesOf(db: Database, sellerId: string, kind: LossKind): LossQuery {
   return db
@@ -38,8 +52,9 @@ export function loadLoss(
 }
 
 /** The nearest deadline first; then what has expired, the latest first. */
-function mostUrgentFirst(
-  query: LossQuery,
+async function mostUrgentFirst(
+  db: Database,
+  query: IdQuery,
   today: string,
   cursor?: string,
 ): Promise<Page<LossDetails>> {
@@ -48,11 +63,17 @@ function mostUrgentFirst(
     sql`abs(deadline - ${today}::date)`,
     sql`id`,
   ];
-  return readPage(
-    query.where('owedUnits', '>', 0),
+  const { items, nextCursor } = await readPage(
+    query,
     { by, direction: 'asc' },
     cursor,
   );
+  // Only now the details, which are too slow to work out for all that are sorted.
+  const details = await loadLossesById(
+    db,
+    items.map(loss => loss.id),
+  );
+  return { items: items.flatMap(loss => details[loss.id] ?? []), nextCursor };
 }
 
 function toReturn(loss: LossDetails, today: string): Return {
@@ -87,12 +108,12 @@ export async function listReturns(
   cursor?: string,
 ): Promise<Page<Return>> {
   const today = marketDayOf(clock.now());
-  const returns = lossesOf(db, sellerId, 'return').where(
+  const returns = owedLosses(db, sellerId, 'return').where(
     'state',
     '!=',
     'dismissed',
   );
-  return mapPage(await mostUrgentFirst(returns, today, cursor), loss =>
+  return mapPage(await mostUrgentFirst(db, returns, today, cursor), loss =>
     toReturn(loss, today),
   );
 }
@@ -104,10 +125,10 @@ export async function listFindings(
   cursor?: string,
 ): Promise<Page<Finding>> {
   const today = marketDayOf(clock.now());
-  const findings = lossesOf(db, sellerId, 'finding')
+  const findings = owedLosses(db, sellerId, 'finding')
     .where('state', 'in', ['found', 'approved'])
     .where('claimableFrom', '<=', today);
-  return mapPage(await mostUrgentFirst(findings, today, cursor), loss =>
+  return mapPage(await mostUrgentFirst(db, findings, today, cursor), loss =>
     toFinding(loss, today),
   );
 }

@@ -1,5 +1,5 @@
 import type { Market } from '@margenfox/contract';
-import { chunk, pick } from 'es-toolkit';
+import { chunk, isEqual, pick } from 'es-toolkit';
 import type { Transaction } from '../db/database.ts';
 import { BATCH_SIZE, incoming, isAnyOf } from '../db/rows.ts';
 import type { LossKind } from '../db/tables/claims.ts';
@@ -19,7 +19,14 @@ const FIXED_COLUMNS = [
   'occurredOn',
   'costedOn',
 ] as const;
-const CHANGING_COLUMNS = ['caseType', 'refs', 'owedUnits'] as const;
+const CHANGING_COLUMNS = [
+  'caseType',
+  'refs',
+  'owedUnits',
+  'payments',
+  'claimableFrom',
+  'deadline',
+] as const;
 
 /** Keeps what the seller decided about a loss, and withdraws one that is no longer found. */
 export async function storeLosses(
@@ -30,19 +37,21 @@ export async function storeLosses(
 ): Promise<void> {
   const stored = await trx
     .selectFrom('losses')
-    .select('key')
+    .select(['key', ...CHANGING_COLUMNS])
     .where(eb => eb.and({ sellerId, kind }))
     .execute();
-  const storedKeys = new Set(stored.map(loss => loss.key));
-  const losses = found.filter(
-    loss => loss.owedUnits > 0 || storedKeys.has(loss.key),
+  const storedByKey = new Map(stored.map(({ key, ...loss }) => [key, loss]));
+  const losses = found
+    .filter(loss => loss.owedUnits > 0 || storedByKey.has(loss.key))
+    .map(loss => ({ ...loss, ...claimDaysOf(loss.caseType, loss.occurredOn) }));
+  const changed = losses.filter(
+    loss => !isEqual(pick(loss, CHANGING_COLUMNS), storedByKey.get(loss.key)),
   );
 
-  await addProducts(trx, sellerId, losses);
-  for (const batch of chunk(losses, BATCH_SIZE)) {
+  await addProducts(trx, sellerId, changed);
+  for (const batch of chunk(changed, BATCH_SIZE)) {
     const rows = batch.map(loss => ({
       ...pick(loss, [...FIXED_COLUMNS, ...CHANGING_COLUMNS]),
-      ...claimDaysOf(loss.caseType, loss.occurredOn),
       payments: JSON.stringify(loss.payments),
       sellerId,
       kind,
@@ -53,14 +62,7 @@ export async function storeLosses(
       .onConflict(conflict =>
         conflict
           .columns(['sellerId', 'key'])
-          .doUpdateSet(
-            incoming([
-              ...CHANGING_COLUMNS,
-              'payments',
-              'claimableFrom',
-              'deadline',
-            ]),
-          ),
+          .doUpdateSet(incoming([...CHANGING_COLUMNS])),
       )
       .execute();
   }
@@ -68,6 +70,7 @@ export async function storeLosses(
     .updateTable('losses')
     .set({ owedUnits: 0 })
     .where(eb => eb.and({ sellerId, kind }))
+    .where('owedUnits', '!=', 0)
     .where(eb =>
       eb.not(
         isAnyOf(

@@ -9,19 +9,17 @@ export function listMissingCosts(
   sellerId: string,
   { identifier, cursor }: { identifier?: string; cursor?: string },
 ): Promise<Page<MissingCost>> {
-  const uncosted = db
-    .selectFrom('sales')
-    .select(eb => [
-      'asin',
-      eb.fn.sum<number>('units').as('units'),
-      eb.fn.min('soldOn').as('firstSoldOn'),
-    ])
-    .where('sellerId', '=', sellerId)
-    .where('unitCost', 'is', null)
-    .groupBy('asin');
+  const firstSoldOn = sql<string>`(
+    select min(sold_on) from sales
+    where seller_id = ${sellerId} and asin = uncosted.asin and unit_cost is null
+  )`;
   let query = db
-    .selectFrom('products')
-    .innerJoin(uncosted.as('uncosted'), 'uncosted.asin', 'products.asin')
+    .selectFrom('uncostedUnits as uncosted')
+    .innerJoin('products', join =>
+      join
+        .onRef('products.sellerId', '=', 'uncosted.sellerId')
+        .onRef('products.asin', '=', 'uncosted.asin'),
+    )
     .select([
       'id as productId',
       'products.asin',
@@ -29,9 +27,10 @@ export function listMissingCosts(
       'imageUrl',
       'packSize',
       'units',
-      'firstSoldOn',
+      firstSoldOn.as('firstSoldOn'),
     ])
-    .where('sellerId', '=', sellerId);
+    .where('uncosted.sellerId', '=', sellerId)
+    .where('units', '>', 0);
   if (identifier) {
     query = query.where(eb =>
       eb.or({ 'products.asin': identifier, ean: identifier }),
@@ -39,7 +38,7 @@ export function listMissingCosts(
   }
   return readPage(
     query,
-    { by: [sql`units`, sql`products.asin`], direction: 'desc' },
+    { by: [sql`units`, sql`uncosted.asin`], direction: 'desc' },
     cursor,
   );
 }

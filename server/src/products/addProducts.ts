@@ -1,6 +1,7 @@
-import { chunk, sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
-import { BATCH_SIZE } from '../db/rows.ts';
+import { insertAll } from '../db/rows.ts';
 
 interface Mention {
   asin: string;
@@ -19,18 +20,15 @@ export async function addProducts(
     uniqBy(mentions, mention => mention.asin),
     ['asin'],
   );
-  for (const batch of chunk(products, BATCH_SIZE)) {
-    await db
-      .insertInto('products')
-      .values(
-        batch.map(({ asin, sku, title }) => ({
-          sellerId,
-          asin,
-          title,
-          skus: sku,
-        })),
-      )
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  }
+  await insertAll(
+    db,
+    'products',
+    products.map(({ asin, sku, title }) => ({
+      sellerId,
+      asin,
+      title,
+      skus: sku,
+    })),
+    sql`on conflict do nothing`,
+  );
 }

@@ -28,6 +28,24 @@ async function updateStatuses(
   `.execute(trx);
 }
 
+/** One offer for each product and market, read through an active listing if there is one. */
+async function addListedOffers(
+  trx: Transaction,
+  sellerId: string,
+): Promise<void> {
+  await sql`
+    insert into offers (product_id, market, seller_id, sku)
+    select distinct on (asin, market)
+      (select id from products where seller_id = listings.seller_id and asin = listings.asin),
+      market, seller_id, sku
+    from listings
+    where seller_id = ${sellerId}
+    order by asin, market, status = 'active' desc, sku
+    on conflict (product_id, market) do update set sku = excluded.sku
+    where offers.sku <> excluded.sku
+  `.execute(trx);
+}
+
 /** Without a listing an offer is never read again, and would stand as it was for good. */
 async function dropUnlistedOffers(
   trx: Transaction,
@@ -69,6 +87,7 @@ export const listingsRoutine: Routine = {
       );
       await updateStatuses(trx, sellerId);
       await dropUnlistedOffers(trx, sellerId);
+      await addListedOffers(trx, sellerId);
     });
   },
 };

@@ -1,4 +1,5 @@
 import type { Database } from '../db/database.ts';
+import { lock } from '../db/locks.ts';
 import { notFound } from '../http/refusal.ts';
 import { requestRoutines } from '../jobs/schedule.ts';
 
@@ -22,6 +23,7 @@ export async function setMonitoring(
   monitored: boolean,
 ): Promise<void> {
   await db.transaction().execute(async trx => {
+    await lock(trx, sellerId, 'products');
     const before = await ownProduct(trx, sellerId, id);
     await trx
       .updateTable('products')

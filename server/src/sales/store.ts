@@ -10,7 +10,7 @@ import type { Database, Transaction } from '../db/database.ts';
 import { lock } from '../db/locks.ts';
 import { BATCH_SIZE, insertAll, isAnyOf } from '../db/rows.ts';
 import { addProducts } from '../products/addProducts.ts';
-import { marketDayOf, type TimeSpan } from '../time.ts';
+import type { TimeSpan } from '../time.ts';
 import {
   salesOfOrders,
   writeSales,
@@ -67,7 +67,6 @@ function toSale(
   return {
     ...line,
     sellerId,
-    soldOn: marketDayOf(line.soldAt),
     unitFeeEstimate: atSamePrice?.unitFeeEstimate ?? null,
     estimateAskedAt: atSamePrice?.estimateAskedAt ?? null,
     announced: stored?.announced ?? !isNews,

@@ -1,13 +1,32 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, pick } from 'es-toolkit';
 import { sql, type Selectable } from 'kysely';
 import { saleKeyOf } from '../amazon/orderLine.ts';
 import type { Tables, Transaction } from '../db/database.ts';
-import { incoming, isAnyOf } from '../db/rows.ts';
+import { columnList, givenRows, isAnyOf } from '../db/rows.ts';
+import { MARKET_ZONE } from '../time.ts';
 import { figuresOf, type SaleFigures } from './figures.ts';
 import { loadVatRates } from './vatRates.ts';
 
+const ORDERED_COLUMNS = [
+  'sellerId',
+  'orderRef',
+  'sku',
+  'asin',
+  'market',
+  'soldAt',
+  'units',
+  'updatedAt',
+  'isBusiness',
+  'orderGross',
+  'orderVat',
+  'orderExtras',
+  'unitFeeEstimate',
+  'estimateAskedAt',
+  'announced',
+] as const;
+
 export type Sale = Selectable<Tables['sales']>;
-export type OrderedSale = Omit<Sale, keyof SaleFigures | 'unitCost'>;
+export type OrderedSale = Omit<Sale, keyof SaleFigures | 'soldOn' | 'unitCost'>;
 
 export function salesOfOrders(
   trx: Transaction,
@@ -39,6 +58,20 @@ async function hasSaleWithVat(
     .limit(1)
     .executeTakeFirst();
   return sale !== undefined;
+}
+
+async function storeWithCosts(
+  trx: Transaction,
+  sales: Omit<Sale, 'soldOn' | 'unitCost'>[],
+): Promise<void> {
+  const columns = [...Object.keys(sales[0] ?? {}), 'soldOn', 'unitCost'];
+  await sql`
+    insert into sales (${columnList(columns)})
+    select given.*, sold_on, average_cost(seller_id, asin, sold_on)
+    from ${givenRows('sales', sales)}, cast(sold_at at time zone ${MARKET_ZONE} as date) as sold_on
+    on conflict (seller_id, order_ref, sku) do update
+    set (${columnList(columns)}) = (${columnList(columns.map(column => `excluded.${column}`))})
+  `.execute(trx);
 }
 
 /**
@@ -75,23 +108,14 @@ export async function writeSales(
     sales.some(sale => sale.orderVat !== null) ||
     (await hasSaleWithVat(trx, sellerId));
 
-  const rows = sales.map(sale => ({
-    ...sale,
-    ...figuresOf(sale, postingsBySale[saleKeyOf(sale)] ?? [], {
-      rate: vatRateOf(sale.asin, sale.market),
-      amazonStatesVat,
-    }),
-    unitCost: sql<
-      string | null
-    >`average_cost(${sellerId}, ${sale.asin}, ${sale.soldOn})`,
-  }));
-  await trx
-    .insertInto('sales')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict
-        .constraint('sales_pkey')
-        .doUpdateSet(incoming(Object.keys(rows[0] ?? {}))),
-    )
-    .execute();
+  const rows = sales.map(sale =>
+    Object.assign(
+      pick(sale, ORDERED_COLUMNS),
+      figuresOf(sale, postingsBySale[saleKeyOf(sale)] ?? [], {
+        rate: vatRateOf(sale.asin, sale.market),
+        amazonStatesVat,
+      }),
+    ),
+  );
+  await storeWithCosts(trx, rows);
 }

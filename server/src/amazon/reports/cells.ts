@@ -2,6 +2,7 @@ import { readTypedAmount } from '@margenfox/contract';
 import Big from 'big.js';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
+import { timeField } from '../fields.ts';
 
 const UTC = { zone: 'utc' };
 
@@ -20,7 +21,7 @@ function readWholeNumber(text: string): number | null {
 }
 
 /** A date with slashes is refused: nothing in it tells the day from the month. */
-function readTime(text: string): Date | null {
+function readOtherTime(text: string): Date | null {
   const iso = text
     .replace(/^(\d\d)\.(\d\d)\.(\d{4})/, '$3-$2-$1')
     .replace(/ UTC$/, 'Z')
@@ -28,6 +29,11 @@ function readTime(text: string): Date | null {
     .replace(' ', '');
   const time = DateTime.fromISO(iso, UTC);
   return /^\d{4}-\d\d-\d\d/.test(iso) && time.isValid ? time.toJSDate() : null;
+}
+
+/** Most reports write plain ISO times, which are much quicker to read. */
+function readTime(text: string): Date | null {
+  return timeField.safeParse(text).data ?? readOtherTime(text);
 }
 
 function cell<Value>(

@@ -27,6 +27,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on products (seller_id, fold(title), asin);
     create index on products (seller_id, status, fold(title), asin);
+    create index on products (seller_id) where monitored;
 
     create table listings (
       seller_id uuid not null references sellers on delete cascade,
@@ -41,6 +42,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table offers (
       product_id uuid not null references products on delete cascade,
       market text not null,
+      seller_id uuid not null,
+      sku text not null,
       buy_box_price numeric,
       buy_box_is_ours boolean not null default false,
       seller_count integer not null default 0,
@@ -49,6 +52,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       was_monitored boolean not null default false,
       primary key (product_id, market)
     );
+    create index on offers (seller_id, asked_at nulls first);
 
     create table alerts (
       id uuid primary key default gen_random_uuid(),

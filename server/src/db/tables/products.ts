@@ -32,6 +32,9 @@ export interface ProductTables {
   offers: {
     productId: string;
     market: Market;
+    sellerId: string;
+    /** The listing that it is read through. */
+    sku: string;
     buyBoxPrice: string | null;
     buyBoxIsOurs: Generated<boolean>;
     sellerCount: Generated<number>;

@@ -15,6 +15,8 @@ interface SalesTable extends Omit<OrderLine, 'title'>, SaleFigures {
 
 export interface SaleTables {
   sales: SalesTable;
+  /** Written by triggers on `sales` alone. */
+  uncostedUnits: { sellerId: string; asin: string; units: number };
   cancellations: { sellerId: string; orderRef: string; sku: string };
   postings: Posting & { sellerId: string };
 }
