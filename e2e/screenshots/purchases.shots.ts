@@ -1,4 +1,4 @@
-import samples from '../../dev/samples.json' with { type: 'json' };
+import samples from '../../dev/samples.json';
 import { makeCii } from '../../dev/testing/documents/eInvoice.ts';
 import { BOOKS, PUZZLES } from '../../dev/testing/documents/invoice.ts';
 import { signIn, tap, type } from '../preview.ts';

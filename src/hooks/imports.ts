@@ -1,5 +1,6 @@
 import {
   importSchema,
+  MAX_IMPORT_BYTES,
   orderMailSchema,
   type Import,
   type OrderMail,
@@ -53,7 +54,9 @@ export function useImportInvoice(onImported: (result: Import) => void): {
     async from(source) {
       try {
         const file = await pickers[source]();
-        if (file) {
+        if ((file?.size ?? 0) > MAX_IMPORT_BYTES) {
+          toast({ text: t('failure.fileTooLarge') });
+        } else if (file) {
           upload.mutate(file);
         }
       } catch {

@@ -1,11 +1,11 @@
 import { purchaseSchema, type Purchase } from '@margenfox/contract';
-import { nanoid } from 'nanoid/non-secure';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useToast } from '../design-system/surfaces/Toast';
 import { useSession } from '../shared/context/contexts';
 import {
   applyWrites,
+  mend,
   newestFirst,
   type Write,
 } from '../shared/services/purchaseWrites';
@@ -14,6 +14,7 @@ import { useList, type ListRead } from './requests';
 import { useWords } from './useWords';
 
 const RECENT_SUPPLIERS = 4;
+const EARLIER_PURCHASES = 3;
 
 const WHILE_LOOKING_UP_MS = 3000;
 
@@ -78,6 +79,25 @@ export function useWithQueuedEdits(purchases: Purchase[]): Purchase[] {
   );
 }
 
+/** For an imported line, the newest other purchases of its product. */
+export function useEarlierPurchases(
+  line: Purchase | undefined,
+  asin: string | undefined,
+  identifier: string | null,
+): Purchase[] {
+  const isAsked = Boolean(line?.needsReview) && identifier !== null;
+  const byAsin = usePurchases(isAsked ? asin : '').purchases.filter(
+    other => other.asin === asin,
+  );
+  const byIdentifier = usePurchases(isAsked ? identifier : '').purchases.filter(
+    other => other.identifier === identifier && other.asin !== asin,
+  );
+  const others = [...byAsin, ...byIdentifier].filter(
+    other => isAsked && other.id !== line?.id,
+  );
+  return others.sort(newestFirst).slice(0, EARLIER_PURCHASES);
+}
+
 export function useSuppliers(): {
   recent: string[];
   lastOfToday: string | undefined;
@@ -121,23 +141,12 @@ export function usePurchaseActions(): PurchaseActions {
     }
   }
 
-  /** Saving a purchase whose write was refused mends it. One that another phone has deleted is stored anew. */
   function save(write: Write): Promise<boolean> {
-    const { purchase } = write;
-    const refused = refusedWriteOf(purchase);
-    if (refused?.refusal === 'notFound') {
-      return stored(
-        queue.add(
-          { ...write, kind: 'create', purchase: { ...purchase, id: nanoid() } },
-          purchase.id,
-        ),
-      );
-    }
+    const refused = refusedWriteOf(write.purchase);
     return stored(
-      queue.add(
-        { ...write, kind: refused?.kind === 'create' ? 'create' : write.kind },
-        refused?.purchase.id,
-      ),
+      refused
+        ? queue.add(mend(refused, write), write.purchase.id)
+        : queue.add(write),
     );
   }
 

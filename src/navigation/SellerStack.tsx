@@ -43,7 +43,11 @@ export function SellerStack(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="MissingCosts" component={MissingCostsScreen} />
-        <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+        <Stack.Screen
+          name="ProductDetail"
+          component={ProductDetailScreen}
+          getId={({ params }) => params.id}
+        />
         <Stack.Screen
           name="Scanner"
           component={ScannerScreen}
@@ -53,7 +57,11 @@ export function SellerStack(): ReactNode {
         <Stack.Screen name="PurchaseEdit" component={PurchaseEditScreen} />
         <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
         <Stack.Screen name="OrderMail" component={OrderMailScreen} />
-        <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+        <Stack.Screen
+          name="CaseDetail"
+          component={CaseDetailScreen}
+          getId={({ params }) => params.id}
+        />
         <Stack.Screen name="Automation" component={AutomationScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="TimeZone" component={TimeZoneScreen} />

@@ -18,6 +18,8 @@ export interface PurchaseDraft {
   identifier?: string;
   product?: KnownProduct;
   unitCostNet?: string;
+  /** The price as typed, if that was with VAT. The net cost then follows the VAT rate. */
+  grossPrice?: string;
   vatRate?: string;
   countedIn?: CountedIn;
   quantity?: number;

@@ -1,5 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import type { GradientProps } from '../design-system/theme';
@@ -20,26 +22,51 @@ export interface DatePickerProps {
   latest: Date;
   locale: string;
   onPick(date: Date): void;
-  onCancel(): void;
+  /** For a picker that closes by itself. */
+  onClose(): void;
 }
 
-/** Shown for as long as it is mounted: a dialog on Android, a calendar in place on iOS. */
-export function DatePicker({
+function InlineCalendar({
   value,
   latest,
   locale,
   onPick,
-  onCancel,
 }: DatePickerProps): ReactNode {
   return (
     <DateTimePicker
       mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      display="inline"
       value={value}
       maximumDate={latest}
       locale={locale}
       onValueChange={(_event, date) => onPick(date)}
-      onDismiss={onCancel}
     />
   );
 }
+
+/** Opened once: as a component, the dialog jumps back to its first day on every render. */
+function DateDialog({
+  value,
+  latest,
+  onPick,
+  onClose,
+}: DatePickerProps): ReactNode {
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value,
+      maximumDate: latest,
+      onDismiss: onClose,
+      onValueChange(_event, date) {
+        onPick(date);
+        onClose();
+      },
+    }),
+  );
+  useEffect(() => open(), []);
+  return null;
+}
+
+/** Shown for as long as it is mounted: a dialog on Android, a calendar in place on iOS. */
+export const DatePicker =
+  Platform.OS === 'android' ? DateDialog : InlineCalendar;

@@ -1,6 +1,7 @@
 import {
   errorCodes,
   isErrorWithCode,
+  keepLocalCopy,
   pick,
   types,
 } from '@react-native-documents/picker';
@@ -13,7 +14,8 @@ import {
 import { cameraScanner } from './scanner';
 
 /** What can be appended to a `FormData` as a file. */
-export type FilePart = Blob | { uri: string; name: string; type: string };
+export type FilePart =
+  Blob | { uri: string; name: string; type: string; size?: number | null };
 
 /** Each resolves with null if the user cancels. */
 export type Pickers = Record<
@@ -21,7 +23,7 @@ export type Pickers = Record<
   () => Promise<FilePart | null>
 >;
 
-// Scaling makes the picker write a JPEG, whatever format the camera uses.
+// Scaling makes the picker turn the camera's HEIC into a JPEG. A PNG stays one, which the server reads too.
 const PHOTO: CameraOptions = {
   mediaType: 'photo',
   maxWidth: 3500,
@@ -38,12 +40,29 @@ function photoIn({ assets, errorCode }: ImagePickerResponse): FilePart | null {
   return uri ? { uri, name: 'invoice.jpg', type: 'image/jpeg' } : null;
 }
 
+/** A file in a cloud drive cannot be uploaded from where it is. */
+async function localCopyOf(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'invoice' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(copy.copyError);
+  }
+  return copy.localUri;
+}
+
 export const nativePickers: Pickers = {
   async file() {
     try {
       // The server tells formats apart by content, and mail apps often mislabel attachments.
-      const [{ uri }] = await pick({ type: [types.allFiles] });
-      return { uri, name: 'invoice', type: 'application/octet-stream' };
+      const [{ uri, size }] = await pick({ type: [types.allFiles] });
+      return {
+        uri: await localCopyOf(uri),
+        size,
+        name: 'invoice',
+        type: 'application/octet-stream',
+      };
     } catch (error) {
       if (
         isErrorWithCode(error) &&

@@ -31,7 +31,12 @@ function CameraView({
   const device = useCameraDevice('back');
   const codeScanner = useCodeScanner({
     codeTypes: ['ean-13', 'ean-8', 'upc-a'],
-    onCodeScanned: ([code]) => onRead(code?.value ?? ''),
+    onCodeScanned([code, ...others]) {
+      // With a neighbour's barcode in the picture too, there is no telling which is meant.
+      if (code?.value && others.every(other => other.value === code.value)) {
+        onRead(code.value);
+      }
+    },
   });
   useEffect(() => {
     if (!device) {

@@ -29,7 +29,7 @@ import { startNetwork, type Network } from './network';
 configure({ asyncUtilTimeout: 40_000 });
 
 // The cache's clean-up timers run for minutes, and would keep Jest from ending.
-timeoutManager.setTimeoutProvider({
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
   setInterval: (callback, delay) => timers.setInterval(callback, delay),
   clearTimeout: timers.clearTimeout,

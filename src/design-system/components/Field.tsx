@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   type TextInputProps,
@@ -80,6 +81,8 @@ export function Input({
       <TextInput
         {...rest}
         aria-label={label}
+        // Android selects again when the field moves, in the middle of typing.
+        selectTextOnFocus={rest.selectTextOnFocus && Platform.OS !== 'android'}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.ink.third}
         onFocus={event => {

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../icons/Icon';
 import { useTheme } from '../theme';
 import { radius } from '../tokens/radius';
@@ -10,7 +12,7 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
-  onSwiped(): void;
+  onSwiped(): Promise<unknown>;
   children: ReactNode;
 }
 
@@ -18,6 +20,13 @@ interface Props {
 export function SwipeAway({ label, onSwiped, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const row = useRef<SwipeableMethods>(null);
+
+  // A row that stays must not stay open, where the least drag would delete again.
+  async function swiped(): Promise<void> {
+    await onSwiped();
+    row.current?.reset();
+  }
 
   function renderBehind(): ReactNode {
     return (
@@ -37,9 +46,10 @@ export function SwipeAway({ label, onSwiped, children }: Props): ReactNode {
 
   return (
     <Swipeable
+      ref={row}
       renderRightActions={renderBehind}
       rightThreshold={width / 3}
-      onSwipeableWillOpen={onSwiped}
+      onSwipeableWillOpen={swiped}
     >
       {children}
     </Swipeable>

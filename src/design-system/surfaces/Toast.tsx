@@ -55,6 +55,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
       {children}
       {toast && (
         <KeyboardStickyView
+          offset={{ opened: bottom - space.sm }}
           style={[styles.place, { bottom }, !toast.action && styles.inert]}
         >
           <Row

@@ -1,7 +1,8 @@
 export type Status = 'success' | 'warning' | 'error' | 'info' | 'neutral';
 
-const onBlue = {
+const fixedInks = {
   onAction: '#FFFFFF',
+  onProvider: '#000000',
   onHeroMuted: '#FFFFFFB8',
   onHeroGold: '#F5C451',
   onHeroLoss: '#FCA5A5',
@@ -23,6 +24,7 @@ const shared = {
   heroTint: '#F5C45129',
   /** Amazon's product photos have a white ground in either theme. */
   photo: '#FFFFFF',
+  provider: '#FFFFFF',
   camera: '#040814',
   cameraScrim: '#040814B8',
 };
@@ -51,7 +53,7 @@ export const lightColors = {
   skeleton: '#0F172A1F',
   scrim: '#0F172A7A',
   ink: {
-    ...onBlue,
+    ...fixedInks,
     main: '#0F172A',
     second: '#475569',
     third: '#5B6B82',
@@ -94,7 +96,7 @@ export const darkColors: Colors = {
   skeleton: '#FFFFFF24',
   scrim: '#040814C2',
   ink: {
-    ...onBlue,
+    ...fixedInks,
     main: '#F8FAFC',
     second: '#CBD5E1',
     third: '#8B9BB4',

@@ -1,5 +1,4 @@
 export const radius = {
-  badge: 8,
   tile: 12,
   control: 16,
   card: 20,

@@ -22,4 +22,4 @@ export const [SessionContext, useSession] = provided<Session>('session');
 
 /** The period chosen on Overview, which the products follow. */
 export const [PeriodContext, usePeriod] =
-  provided<[PeriodQuery, (period: PeriodQuery) => void]>('period');
+  provided<readonly [PeriodQuery, (period: PeriodQuery) => void]>('period');

@@ -46,15 +46,19 @@ export function keepReplaying(queue: PurchaseQueue): () => void {
 
 /** Keeps a sent write in the saved list until that is read again, and refreshes what it has re-costed. */
 export function showSent(queryClient: QueryClient, write: Write): void {
-  queryClient.setQueryData<InfiniteData<Page<Purchase>>>(
-    ['/purchases', {}],
-    saved => {
-      const pages = saved?.pages.map(page => ({
-        ...page,
-        items: applyWrites(page.items, [write]),
-      }));
-      return saved && pages && { ...saved, pages };
-    },
-  );
+  const key = ['/purchases', {}];
+  const { data, dataUpdatedAt } =
+    queryClient.getQueryState<InfiniteData<Page<Purchase>>>(key) ?? {};
+  if (data) {
+    const pages = data.pages.map(page => ({
+      ...page,
+      items: applyWrites(page.items, [write]),
+    }));
+    queryClient.setQueryData(
+      key,
+      { ...data, pages },
+      { updatedAt: dataUpdatedAt },
+    );
+  }
   queryClient.invalidateQueries();
 }

@@ -1,4 +1,5 @@
 import { purchaseSchema, type Purchase } from '@margenfox/contract';
+import { nanoid } from 'nanoid/non-secure';
 import { z } from 'zod';
 import type { Api } from './api';
 
@@ -38,6 +39,25 @@ export async function sendWrite(api: Api, write: Write): Promise<Write> {
       z.literal('').parse(await api.send('DELETE', url));
       return write;
   }
+}
+
+/** The write that takes the place of a refused one. A purchase that another phone has deleted is stored anew. */
+export function mend(
+  refused: Write,
+  { purchase, replaces = refused.replaces }: Write,
+): Write {
+  if (refused.refusal === 'notFound') {
+    return {
+      kind: 'create',
+      purchase: { ...purchase, id: nanoid() },
+      replaces,
+    };
+  }
+  return {
+    kind: refused.kind === 'create' ? 'create' : 'update',
+    purchase,
+    replaces,
+  };
 }
 
 export function newestFirst(first: Purchase, second: Purchase): number {

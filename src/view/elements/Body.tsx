@@ -18,7 +18,6 @@ import {
 } from '../../design-system/components/Button';
 import { Column } from '../../design-system/components/Layout';
 import { useTheme } from '../../design-system/theme';
-import { radius } from '../../design-system/tokens/radius';
 import { space } from '../../design-system/tokens/spacing';
 import { useOnline, type ListRead, type Read } from '../../hooks/requests';
 import { useSession } from '../../shared/context/contexts';
@@ -154,6 +153,17 @@ export function ListBody<Item>({
   empty,
 }: ListBodyProps<Item>): ReactNode {
   const { colors } = useTheme();
+  // A next page must not cancel a refresh: the old pages would then count as just read.
+  async function loadMore(): Promise<void> {
+    const current =
+      read.isRefetching || read.isRefetchError
+        ? await read.refetch({ cancelRefetch: false })
+        : read;
+    if (read.hasNextPage && !current.isRefetchError) {
+      await read.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
   return (
     <FlashList
       data={items ?? []}
@@ -173,9 +183,7 @@ export function ListBody<Item>({
           <ActivityIndicator color={colors.ink.link} />
         ) : null
       }
-      onEndReached={() =>
-        read.hasNextPage && !read.isFetchingNextPage && read.fetchNextPage()
-      }
+      onEndReached={loadMore}
       // Otherwise a new first row would be put above the visible part.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={usePullToRefresh()}

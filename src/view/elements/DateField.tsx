@@ -23,11 +23,6 @@ export function DateField({ day, onChange, ...labelling }: Props): ReactNode {
     setPicking(!isPicking);
   }
 
-  function pick(date: Date): void {
-    setPicking(false);
-    onChange(toDay(date));
-  }
-
   return (
     <>
       <PickerField
@@ -41,8 +36,8 @@ export function DateField({ day, onChange, ...labelling }: Props): ReactNode {
           value={parseISO(day)}
           latest={new Date()}
           locale={format.locale}
-          onPick={pick}
-          onCancel={toggle}
+          onPick={date => onChange(toDay(date))}
+          onClose={() => setPicking(false)}
         />
       )}
     </>

@@ -29,7 +29,12 @@ function Plot({
   const isSingleDay = days.length === 1;
 
   // Lifted so that the axis starts at 0: the library draws negative values outside its height.
-  const points = days.map(({ profit }) => ({
+  const points = days.map(({ profit }, index) => ({
+    // A day between two gaps has no line, so it keeps its dot.
+    hideDataPoint:
+      profit === null ||
+      (days.length > DOTS_UP_TO &&
+        Boolean(days[index - 1]?.profit ?? days[index + 1]?.profit)),
     value: profit === null ? undefined : Number(profit) - lowest,
     dataPointColor: Number(profit) < 0 ? colors.ink.error : colors.ink.link,
   }));
@@ -62,7 +67,6 @@ function Plot({
       }}
       color={colors.ink.link}
       thickness={days.length > DOTS_UP_TO ? 1.2 : 2}
-      hideDataPoints={days.length > DOTS_UP_TO}
       dataPointsRadius={isSingleDay ? 6 : 3}
       animateTogether
       animationDuration={0}

@@ -7,6 +7,7 @@ import {
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { IconButton } from '../../design-system/components/IconButton';
 import { Column, Row } from '../../design-system/components/Layout';
 import { Text } from '../../design-system/components/Text';
@@ -14,6 +15,17 @@ import { useTheme } from '../../design-system/theme';
 import { radius } from '../../design-system/tokens/radius';
 import { space } from '../../design-system/tokens/spacing';
 import { useWords } from '../../hooks/useWords';
+
+const useIsSheetOpen = create(() => false);
+
+/** Keeps screen readers out of what an open sheet covers. */
+export function BehindSheets({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column fill collapsable={false} aria-hidden={useIsSheetOpen()}>
+      {children}
+    </Column>
+  );
+}
 
 function Scrim(props: BottomSheetBackdropProps): ReactNode {
   return (
@@ -58,6 +70,8 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current?.present();
+    useIsSheetOpen.setState(true);
+    return () => useIsSheetOpen.setState(false);
   }, []);
 
   return (
@@ -76,7 +90,6 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       <BottomSheetScrollView>
         <Column
           gap="md"
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
         >

@@ -124,7 +124,7 @@ export const claims = {
     notSent: 'Noch nicht gesendet',
     amazonAsks: 'Amazon fragt',
     yourAnswer: 'Deine Antwort',
-    sendAnswer: 'Antwort übergeben',
+    sendAnswer: 'Antwort einreichen',
     copyAndOpen: 'Kopieren und Seller Central öffnen',
     markSent: 'Ich habe sie gesendet',
     openInSellerCentral: 'In Seller Central öffnen',

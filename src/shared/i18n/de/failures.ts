@@ -55,6 +55,7 @@ export const failures = {
     amountTooLarge: 'Dieser Betrag ist zu groß.',
     quantity: 'Gib eine ganze Zahl von 1 bis 1.000.000 ein.',
     vatRate: 'Wähle den Steuersatz und prüfe, ob der Preis netto ist.',
+    replaces: 'Gib an, ob du diese Ware schon erfasst hast.',
     countedIn: 'Gib an, ob du Stücke oder Packungen gezählt hast.',
   },
 };

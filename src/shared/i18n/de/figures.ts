@@ -16,8 +16,8 @@ export const figures = {
       today: 'Heute',
       '7d': '7 Tage',
       '30d': '30 Tage',
-      month: 'Dieser Monat',
-      custom: 'Zeitraum',
+      month: 'Monat',
+      custom: 'Eigener',
     },
     choosePeriod: 'Zeitraum wählen',
     from: 'Von',
@@ -48,9 +48,9 @@ export const figures = {
     noSales: 'Keine Verkäufe in diesem Zeitraum.',
     noSalesText:
       'Versuche einen längeren Zeitraum oder einen anderen Marktplatz.',
-    notRead: 'Nicht von Amazon gelesen',
+    notRead: 'Nicht bei Amazon abgerufen',
     notReadText:
-      'Dieser Zeitraum ist nicht vollständig gelesen, daher wissen wir nicht, was verkauft wurde.',
+      'Dieser Zeitraum ist nicht vollständig abgerufen, daher wissen wir nicht, was verkauft wurde.',
     missingCosts: 'Fehlende Einkaufspreise',
     uncostedSince_one: '1 Einheit am {{day}} verkauft',
     uncostedSince_other: '{{count, number}} Einheiten seit {{day}} verkauft',
@@ -69,7 +69,7 @@ export const figures = {
     },
     none: 'Noch keine Produkte',
     noneText:
-      'Deine Angebote erscheinen hier, sobald sie von Amazon gelesen sind.',
+      'Deine Angebote erscheinen hier, sobald wir sie bei Amazon abgerufen haben.',
     stock: 'Bestand',
     stockLine: '{{available}} verfügbar · {{inbound}} unterwegs',
     available: 'Verfügbar',

@@ -31,7 +31,7 @@ export const purchases = {
     coversUncosted:
       'Mit diesem Datum deckt der Einkauf auch die Einheiten ab, denen seit {{day}} ein Preis fehlt.',
     leavesUncosted:
-      'Einheiten dieses Produkts fehlt seit {{day}} ein Preis. Ein Einkauf zählt erst ab seinem Datum.',
+      'Für Einheiten dieses Produkts fehlt seit {{day}} der Einkaufspreis. Ein Einkauf zählt erst ab seinem Datum.',
     useDay: 'Auf {{day}} datieren',
     saved: 'Einkauf gespeichert',
     deleted: 'Einkauf gelöscht',
@@ -88,8 +88,12 @@ export const purchases = {
     recordedAlready: 'Schon erfasst?',
     isNew: 'Nein, das ist ein weiterer Einkauf',
     replaces: '{{amounts}} ersetzen',
-    discardLines: 'Ungeprüfte Positionen verwerfen',
-    remove: 'Diesen Import entfernen',
+    discard: {
+      label: 'Diesen Import verwerfen',
+      question: 'Diesen Import verwerfen?',
+      text: 'Ungeprüfte Positionen werden endgültig entfernt. Gespeicherte bleiben.',
+      confirm: 'Verwerfen',
+    },
     orderMail: 'Bestell-Mails',
     yourAddress: 'Deine persönliche Adresse',
     copy: 'Adresse kopieren',

@@ -50,8 +50,9 @@ export const account = {
   },
   sync: {
     running: 'The first sync with Amazon is still running, newest sales first.',
-    failing: 'The sync with Amazon is failing, so figures may be behind.',
-    disconnected: 'The connection to Amazon has ended, so figures are behind.',
+    failing: 'The sync with Amazon is failing, so figures may be out of date.',
+    disconnected:
+      'The connection to Amazon has ended, so figures are out of date.',
     lastGood: 'Last good sync: {{time}}',
     reconnect: 'Reconnect Amazon',
     states: {

@@ -20,8 +20,8 @@ export const general = {
     offline: 'You are offline',
     nothingSaved:
       'Nothing is saved for this view yet. It loads as soon as you are back online.',
-    savedOffline: 'You are offline. These are the data from {{time}}.',
-    savedAfterFailure: 'Could not refresh. These are the data from {{time}}.',
+    savedOffline: 'You are offline. Showing data from {{time}}.',
+    savedAfterFailure: 'Could not refresh. Showing data from {{time}}.',
     discardQuestion: 'Discard changes?',
     discardText: 'What you have entered is not saved yet.',
     keepEditing: 'Keep editing',

@@ -10,7 +10,7 @@ export const purchases = {
     noneText: 'Add one, or save an item from the calculator.',
     amounts: '{{quantity}} × {{cost}}',
     amountsInPieces: '{{quantity}} × {{cost}} a piece',
-    lineTotal: '{{cost}} in all',
+    lineTotal: '{{cost}} in total',
     sources: {
       manual: 'By hand',
       calculator: 'Calculator',
@@ -82,12 +82,16 @@ export const purchases = {
     gap: 'What was read differs from the printed total of {{total}} by {{gap}}. A line may be missing or misread.',
     unchecked:
       'The lines could not be checked against a total. Compare them with the document.',
-    lineRead: 'Read as “{{title}}”, {{total}} in all. Saving confirms it.',
+    lineRead: 'Read as “{{title}}”, {{total}} in total. Saving confirms it.',
     recordedAlready: 'Recorded already?',
     isNew: 'No, this is another purchase',
     replaces: 'Replace {{amounts}}',
-    discardLines: 'Discard unreviewed lines',
-    remove: 'Remove this import',
+    discard: {
+      label: 'Discard this import',
+      question: 'Discard this import?',
+      text: 'Lines that you have not reviewed are removed for good. Those you have saved stay.',
+      confirm: 'Discard',
+    },
     orderMail: 'Order e-mails',
     yourAddress: 'Your personal address',
     copy: 'Copy address',

@@ -3,7 +3,7 @@ export const settings = {
     title: 'Automation',
     autoOpen: 'Approve findings automatically',
     autoOpenText:
-      'Margenfox makes their cases, nearest deadline first, and answers Amazon’s first question with your recorded facts.',
+      'Margenfox creates the cases, nearest deadline first, and answers Amazon’s first question with your recorded facts.',
     limit: 'Daily case limit',
     limitRange: 'Enter a number from 0 to {{max}}.',
     usedToday: 'Used today',

@@ -1,6 +1,13 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../../design-system/components/Button';
+import { Column } from '../../../design-system/components/Layout';
 import { Card } from '../../../design-system/surfaces/Card';
 import { useWords } from '../../../hooks/useWords';
 import type { TabProps } from '../../../navigation/routes';
@@ -12,8 +19,10 @@ import { PriceField } from './PriceField';
 import { Results } from './Results';
 import { useCalculator } from './useCalculator';
 
-/** From the price's caret to the end of the fourth market, which all stays above the keyboard. */
-const RESULTS_HEIGHT = 270;
+/** From the price's caret down to the results, which stay above the keyboard with it. */
+const ABOVE_RESULTS = 76;
+/** With more below it, the price itself would be pushed off a small phone. */
+const MOST_RESULTS_HEIGHT = 260;
 
 /** A field cannot take the focus until the scanner's screen has gone. */
 const FOCUS_AFTER_MS = 200;
@@ -25,17 +34,22 @@ export function CalculatorScreen({
   const { t } = useWords();
   const calculator = useCalculator();
   const priceInput = useRef<TextInput>(null);
+  const [resultsHeight, setResultsHeight] = useState(0);
   const { draft, identifierFault } = calculator;
 
   const scan = route.params?.scan;
   const startOver = useEffectEvent(calculator.startOver);
+  // The keyboard would cover the picker of an EAN with several products.
+  const focusPrice = useEffectEvent(
+    () => calculator.matches.length <= 1 && priceInput.current?.focus(),
+  );
   useEffect(() => {
     if (!scan) {
       return undefined;
     }
     startOver(scan.code);
     const focusing = setTimeout(
-      () => scan.code && priceInput.current?.focus(),
+      () => scan.code && focusPrice(),
       FOCUS_AFTER_MS,
     );
     return () => clearTimeout(focusing);
@@ -44,7 +58,9 @@ export function CalculatorScreen({
   return (
     <BareScreen>
       <Body
-        roomBelowField={RESULTS_HEIGHT}
+        roomBelowField={
+          ABOVE_RESULTS + Math.min(resultsHeight, MOST_RESULTS_HEIGHT)
+        }
         mainAction={{
           label: t('calculator.saveAsPurchase'),
           disabled: !draft,
@@ -76,7 +92,12 @@ export function CalculatorScreen({
           <FoundProduct key={calculator.identifier} calculator={calculator} />
           <PriceField calculator={calculator} inputRef={priceInput} />
         </Card>
-        <Results calculator={calculator} />
+        <Column
+          gap="md"
+          onLayout={event => setResultsHeight(event.nativeEvent.layout.height)}
+        >
+          <Results calculator={calculator} />
+        </Column>
       </Body>
     </BareScreen>
   );

@@ -43,7 +43,7 @@ function NoQuote({ calculator }: { calculator: Calculator }): ReactNode {
       />
     );
   }
-  return <NoData read={calculator.quote} skeleton={[190]} />;
+  return <NoData read={calculator.quote} skeleton={[160]} />;
 }
 
 export function Results({ calculator }: { calculator: Calculator }): ReactNode {

@@ -89,10 +89,9 @@ export function useCalculator(): Calculator {
     entry.vatRate ??
     quote.data?.markets.find(({ market }) => market === homeMarket)?.vatRate ??
     standardVatRate(homeMarket);
-  const includedVatRate =
-    usePreferences(preferences => preferences.priceBasis) === 'gross'
-      ? vatRate
-      : '0';
+  const isGross =
+    usePreferences(preferences => preferences.priceBasis) === 'gross';
+  const includedVatRate = isGross ? vatRate : '0';
   const { amount, fault: priceFault } = readTypedAmount(entry.priceText);
   const netPrice = amount && toUnitCost(netOf(amount, includedVatRate));
   const unitCost =
@@ -109,6 +108,7 @@ export function useCalculator(): Calculator {
     identifier: typed,
     product,
     unitCostNet: netPrice ?? undefined,
+    grossPrice: isGross && amount ? amount : undefined,
     vatRate,
     countedIn: entry.countedIn ?? undefined,
   };
@@ -116,12 +116,7 @@ export function useCalculator(): Calculator {
     entry,
     change,
     typeIdentifier: identifierText =>
-      change({
-        identifierText,
-        wasScanned: false,
-        asin: null,
-        countedIn: null,
-      }),
+      setEntry(({ priceText }) => ({ ...EMPTY, identifierText, priceText })),
     startOver: identifierText =>
       setEntry({ ...EMPTY, identifierText, wasScanned: true }),
     identifier,

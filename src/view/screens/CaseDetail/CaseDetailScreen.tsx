@@ -75,7 +75,7 @@ export function CaseDetailScreen({
               )}
             </Card>
             {detail.standing === 'sellerToAnswer' && (
-              <AnswerForm key={detail.id} detail={detail} />
+              <AnswerForm detail={detail} />
             )}
             <Amounts detail={detail} />
             {detail.followUp !== null && <FollowUp detail={detail} />}

@@ -2,15 +2,15 @@ import type { Import } from '@margenfox/contract';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../design-system/components/Banner';
 import { BillRow } from '../../../design-system/components/Bill';
-import { Button } from '../../../design-system/components/Button';
 import { EmptyState } from '../../../design-system/components/EmptyState';
 import { Text } from '../../../design-system/components/Text';
 import { Card, Section } from '../../../design-system/surfaces/Card';
 import { useDiscardImport, useImport } from '../../../hooks/imports';
-import { useWithQueuedEdits } from '../../../hooks/purchases';
+import { useQueuedWrites, useWithQueuedEdits } from '../../../hooks/purchases';
 import { useWords } from '../../../hooks/useWords';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ReadBody } from '../../elements/Body';
+import { ConfirmButton } from '../../elements/ConfirmButton';
 import { PurchaseRow } from '../../elements/PurchaseRow';
 import { Screen } from '../../elements/Screen';
 import { TotalCheck } from '../../elements/TotalCheck';
@@ -59,6 +59,10 @@ export function ImportReviewScreen({
   const { id, repeated } = route.params;
   const read = useImport(id);
   const discard = useDiscardImport(id, () => navigation.goBack());
+  // The server would take a line whose confirmation is still on its way for unreviewed.
+  const hasWaitingLine = useQueuedWrites().some(
+    write => write.purchase.importId === id,
+  );
   const enterByHand = {
     label: t('imports.enterByHand'),
     onPress: () => navigation.navigate('PurchaseEdit', {}),
@@ -89,16 +93,15 @@ export function ImportReviewScreen({
               />
             )}
             {document.state === 'done' && <Lines document={document} />}
-            <Button
-              variant="dangerText"
-              label={t(
-                document.state === 'done' && !document.repeated
-                  ? 'imports.discardLines'
-                  : 'imports.remove',
-              )}
-              busy={discard.isPending}
-              onPress={discard.mutate}
-            />
+            {!hasWaitingLine && (
+              <ConfirmButton
+                variant="dangerText"
+                icon="delete"
+                words={t('imports.discard', { returnObjects: true })}
+                busy={discard.isPending}
+                onConfirm={discard.mutate}
+              />
+            )}
           </>
         )}
       </ReadBody>

@@ -17,7 +17,9 @@ export function MissingCostsScreen({
 }: ScreenProps<'MissingCosts'>): ReactNode {
   const { t, format } = useWords();
   const missingCosts = useMissingCosts();
-  const waitingAsins = useQueuedWrites().map(write => write.purchase.asin);
+  const waitingAsins = useQueuedWrites()
+    .filter(write => write.kind !== 'delete' && !write.refusal)
+    .map(write => write.purchase.asin);
 
   function addPurchase(product: MissingCost): void {
     navigation.navigate('PurchaseEdit', {

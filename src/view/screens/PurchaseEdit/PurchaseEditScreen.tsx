@@ -6,6 +6,7 @@ import { useToast } from '../../../design-system/surfaces/Toast';
 import { usePurchaseActions, useQueuedWrite } from '../../../hooks/purchases';
 import { useWords } from '../../../hooks/useWords';
 import type { ScreenProps } from '../../../navigation/routes';
+import type { Write } from '../../../shared/services/purchaseWrites';
 import { Body } from '../../elements/Body';
 import { DiscardGuard } from '../../elements/DiscardGuard';
 import { Screen } from '../../elements/Screen';
@@ -57,20 +58,25 @@ export function PurchaseEditScreen({
     return isFinished.current;
   }
 
+  /** The question can be scrolled out of view, so a toast says it too. */
+  function ask(question: 'countedIn' | 'replaces'): void {
+    form.setError(question, { message: t(`faults.${question}`) });
+    toast({ text: t(`faults.${question}`) });
+  }
+
   async function save(entered: Entered): Promise<void> {
     if ((product?.packSize ?? 1) > 1 && !entered.countedIn) {
-      return form.setError('countedIn', { message: t('faults.countedIn') });
+      return ask('countedIn');
     }
-    const purchase = toPurchase(entered, source, product, edited);
-    if (
-      await finish(() =>
-        actions.save({
-          kind: edited ? 'update' : 'create',
-          purchase,
-          replaces: entered.replaces ?? undefined,
-        }),
-      )
-    ) {
+    if (editor.earlier.length > 0 && entered.replaces === null) {
+      return ask('replaces');
+    }
+    const write: Write = {
+      kind: edited ? 'update' : 'create',
+      purchase: toPurchase(entered, source, product, edited),
+      replaces: entered.replaces || undefined,
+    };
+    if (await finish(() => actions.save(write))) {
       toast({ text: t('purchases.saved') });
     }
   }
@@ -96,12 +102,10 @@ export function PurchaseEditScreen({
         )}
         <Card>
           <ProductFields editor={editor} />
+          {editor.earlier.length > 0 && <EarlierPurchases editor={editor} />}
           <AmountFields editor={editor} />
           <DetailFields editor={editor} />
         </Card>
-        {edited?.needsReview && editor.identifier && (
-          <EarlierPurchases editor={editor} identifier={editor.identifier} />
-        )}
         {edited && (
           <Button
             variant="dangerText"

@@ -24,7 +24,7 @@ export interface FormValues extends Pick<
   unitCostNet: string;
   /** Which of an EAN's several products was picked. */
   pickedAsin: string | null;
-  /** The earlier purchase that an imported line takes the place of. */
+  /** The earlier purchase that an imported line takes the place of: empty for none, null until answered. */
   replaces: string | null;
 }
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   identifierFault,
+  netOf,
   standardVatRate,
   tidyIdentifier,
   type Match,
@@ -8,11 +9,12 @@ import {
   type PurchaseSource,
 } from '@margenfox/contract';
 import Big from 'big.js';
+import { useEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useHomeMarket } from '../../../hooks/account';
 import { useUncostedSales } from '../../../hooks/overview';
 import { useOwnProduct } from '../../../hooks/products';
-import { useSuppliers } from '../../../hooks/purchases';
+import { useEarlierPurchases, useSuppliers } from '../../../hooks/purchases';
 import { useWords } from '../../../hooks/useWords';
 import type { KnownProduct, PurchaseDraft } from '../../../navigation/routes';
 import { today } from '../../../shared/utils/days';
@@ -30,6 +32,8 @@ export interface Editor {
   product: KnownProduct | undefined;
   /** The products to choose from, where the EAN has several. */
   candidates: Match[];
+  /** The purchases that an imported line could take the place of. */
+  earlier: Purchase[];
   /** The earliest day on which units of the product still lack a price. */
   uncostedSince: string | undefined;
   recentSuppliers: string[];
@@ -44,6 +48,24 @@ function productOf(purchase: Purchase | undefined): KnownProduct | undefined {
         imageUrl: null,
       }
     : undefined;
+}
+
+/** An imported line keeps its total when the seller counts its units differently. */
+function costOfLine(
+  { needsReview, lineTotal }: Purchase,
+  quantityText: string,
+): Big | null {
+  const quantity = readTypedCount(quantityText);
+  return needsReview && lineTotal && quantity
+    ? Big(lineTotal).div(quantity)
+    : null;
+}
+
+function costOfDraft(
+  { grossPrice }: PurchaseDraft,
+  vatRate: string | null,
+): Big | null {
+  return grossPrice && vatRate ? netOf(grossPrice, vatRate) : null;
 }
 
 export function usePurchaseEditor(
@@ -76,9 +98,9 @@ export function usePurchaseEditor(
       replaces: null,
     },
   });
-  const [identifierText, pickedAsin, quantityText] = useWatch({
+  const [identifierText, pickedAsin, quantity, vatRate] = useWatch({
     control: form.control,
-    name: ['identifier', 'pickedAsin', 'quantity'],
+    name: ['identifier', 'pickedAsin', 'quantity', 'vatRate'],
   });
 
   const tidied = tidyIdentifier(identifierText);
@@ -89,10 +111,12 @@ export function usePurchaseEditor(
     ? (draft.product ?? productOf(edited))
     : undefined;
   const ownProduct = useOwnProduct(given?.asin ?? identifier);
+  const known = ownProduct?.packSize ? ownProduct : (given ?? ownProduct);
   const product =
     candidates.length > 0
       ? candidates.find(match => match.asin === pickedAsin)
-      : (ownProduct ?? given);
+      : known;
+  const earlier = useEarlierPurchases(edited, product?.asin, identifier);
 
   const uncostedSales = useUncostedSales(product?.asin ?? identifier);
   const [uncostedSince] = [
@@ -100,7 +124,12 @@ export function usePurchaseEditor(
     isSameIdentifier ? draft.uncostedSince : undefined,
   ].sort();
   const suppliers = useSuppliers();
-  const quantity = readTypedCount(quantityText);
+  // What the seller answered for one product does not hold for another.
+  const { setValue } = form;
+  useEffect(() => {
+    setValue('replaces', null);
+    setValue('countedIn', isSameIdentifier ? (start.countedIn ?? null) : null);
+  }, [setValue, identifier, pickedAsin, isSameIdentifier, start.countedIn]);
 
   // A purchase dated today cannot cost last week's sale.
   useSuggestion(
@@ -113,14 +142,10 @@ export function usePurchaseEditor(
     'supplier',
     !edited && draft.source === 'calculator' && suppliers.lastOfToday,
   );
-  // An imported line keeps its total when the seller counts its units differently.
-  useSuggestion(
-    form,
-    'unitCostNet',
-    edited?.needsReview && edited.lineTotal && quantity
-      ? format.typed(Big(edited.lineTotal).div(quantity))
-      : false,
-  );
+  const cost = edited
+    ? costOfLine(edited, quantity)
+    : costOfDraft(draft, vatRate);
+  useSuggestion(form, 'unitCostNet', cost !== null && format.typed(cost));
 
   return {
     form,
@@ -129,6 +154,7 @@ export function usePurchaseEditor(
     identifier,
     product,
     candidates,
+    earlier,
     uncostedSince,
     recentSuppliers: suppliers.recent,
   };

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../design-system/components/Banner';
 import { Button } from '../../../design-system/components/Button';
 import { Column, Row, Rule } from '../../../design-system/components/Layout';
+import { ProviderButton } from '../../../design-system/components/ProviderButton';
 import { Text } from '../../../design-system/components/Text';
 import { Logo } from '../../../design-system/logo/Logo';
 import { Card } from '../../../design-system/surfaces/Card';
@@ -35,10 +36,9 @@ function Providers({ signIn }: { signIn: SignIn }): ReactNode {
       </Row>
       <Row wrap>
         {providerSchema.options.map(provider => (
-          <Button
+          <ProviderButton
             key={provider}
-            grow
-            variant="outline"
+            provider={provider}
             label={t('access.continueWith', {
               provider: t(`access.providers.${provider}`),
             })}
