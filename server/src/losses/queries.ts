@@ -63,11 +63,16 @@ async function mostUrgentFirst(
     sql`abs(deadline - ${today}::date)`,
     sql`id`,
   ];
-  const { items, nextCursor } = await readPage(
-    query,
-    { by, direction: 'asc' },
+  const order = { by, direction: 'asc' } as const;
+  // What has expired piles up for good, so it is sorted only once the list reaches it.
+  const current = await readPage(
+    query.where('deadline', '>=', today),
+    order,
     cursor,
   );
+  const { items, nextCursor } = current.nextCursor
+    ? current
+    : await readPage(query, order, cursor);
   // Only now the details, which are too slow to work out for all that are sorted.
   const details = await loadLossesById(
     db,

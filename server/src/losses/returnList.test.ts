@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import type { Page, Return } from '@margenfox/contract';
+import { range } from 'es-toolkit';
 import { addOrder, addRefundedOrder } from '../../../dev/amazon/happenings.ts';
 import { playReturns } from '../../../dev/scenarios/returns.ts';
 import { assertHas } from '../../../dev/testing/claims/assertHas.ts';
@@ -14,6 +16,7 @@ import {
   startClaimsServer,
 } from '../../../dev/testing/claims/server.ts';
 import { addTestSeller, SKU } from '../../../dev/testing/harness.ts';
+import { PAGE_SIZE } from '../db/paging.ts';
 
 const stack = await startClaimsServer();
 
@@ -147,3 +150,23 @@ test('a dismissed return stays away after the next check, until it is restored',
   await seller.api.post(`/returns/${id}/restore`, {});
   assertHas(await firstReturn(seller), { id });
 });
+
+for (const open of [PAGE_SIZE, PAGE_SIZE + 1]) {
+  test(`expired returns follow ${open} open ones on the second page`, async () => {
+    const { api } = await addTestSeller(stack, local => {
+      for (const days of [120, 110, ...range(open).map(() => 60)]) {
+        addRefundedOrder(stack.world, local, beforeStart(days), { sku: SKU });
+      }
+    });
+
+    const first = await api.get<Page<Return>>('/returns');
+    const second = await api.get<Page<Return>>('/returns', {
+      params: { cursor: first.data.nextCursor },
+    });
+
+    assert.deepEqual(
+      [...first.data.items, ...second.data.items].map(item => item.window),
+      [...range(open).map(() => 'open'), 'closed', 'closed'],
+    );
+  });
+}
