@@ -63,6 +63,16 @@ test('a gross price counts without its VAT', async () => {
   expect(screen.getByText('€12.60 net · €14.99 gross')).toBeOnTheScreen();
 });
 
+test('correcting the VAT rate of a gross price corrects the cost to be saved', async () => {
+  await calculate(ASIN, '10,70');
+  await tap('Gross', 'radio');
+  await tap('Save as purchase');
+
+  await tap('7%', 'radio');
+
+  expect(screen.getByLabelText(/Unit cost/)).toHaveDisplayValue('10.00');
+});
+
 test('among losses no market is marked best', async () => {
   await calculate(ASIN, '30');
 

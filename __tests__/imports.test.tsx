@@ -34,7 +34,7 @@ test('an imported line arrives in Purchase Edit prefilled and marked for review'
   expect(screen.getAllByText('Check')).not.toHaveLength(0);
 });
 
-test('a line can replace the purchase that was saved at the shelf', async () => {
+async function openLineOfGoodsSavedAtTheShelf() {
   const api = await server.apiOf(seller);
   await api.post('/purchases', {
     identifier: 'B0SAMPLE01',
@@ -46,6 +46,23 @@ test('a line can replace the purchase that was saved at the shelf', async () => 
   await importInvoice({ lines: [FROTHERS] });
   await screen.findByText(/adds up to the printed total/);
   await tap('12 × €7.50');
+
+  await screen.findByText('Recorded already?');
+  return api;
+}
+
+test('a line of goods that were saved before is not confirmed without an answer', async () => {
+  await openLineOfGoodsSavedAtTheShelf();
+
+  await tap('Save');
+
+  expect(
+    await screen.findAllByText(/Say whether you have recorded/),
+  ).not.toHaveLength(0);
+});
+
+test('a line can replace the purchase that was saved at the shelf', async () => {
+  const api = await openLineOfGoodsSavedAtTheShelf();
 
   await tap('Replace 12 × €7.40', 'radio');
   await tap('Save');

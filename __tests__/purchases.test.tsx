@@ -11,6 +11,7 @@ import {
   tap,
   type,
 } from '../dev/testing/app/phone';
+import { today } from '../src/shared/utils/days';
 
 const PURCHASE = {
   id: 'first',
@@ -78,6 +79,33 @@ test('saving leaves the calculator ready for the next item', async () => {
   await waitFor(() =>
     expect(screen.getByLabelText('ASIN or EAN')).toHaveDisplayValue(''),
   );
+});
+
+test("a multipack's price per piece is saved as that", async () => {
+  await type('ASIN or EAN', samples.multipack.code);
+  await tap('Single pieces', 'radio');
+  await type('Purchase price in €', '3,35');
+
+  await tap('Save as purchase');
+  await tap('Save');
+
+  await expectOnServer([
+    { unitCostNet: '3.3500', countedIn: 'pieces', matchState: 'matched' },
+  ]);
+});
+
+test("today's last supplier is filled in for the next item", async () => {
+  await api.post('/purchases', {
+    ...PURCHASE,
+    supplier: 'Marktkauf',
+    date: today(),
+  });
+  await type('ASIN or EAN', 'B0SAMPLE01');
+  await type('Purchase price in €', '10');
+
+  await tap('Save as purchase');
+
+  expect(await screen.findByDisplayValue('Marktkauf')).toBeOnTheScreen();
 });
 
 test('acceptance check 12: an edit in airplane mode is saved locally and syncs on reconnect', async () => {

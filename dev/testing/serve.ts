@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import getPort from 'get-port';
 import { z } from 'zod';
+import { ALL_ORDERS_REPORT } from '../../server/src/amazon/reports/allOrders.ts';
 import { PUBLIC } from '../../server/src/http/guard.ts';
 import { ACCOUNT_KINDS, createAccount } from '../demo/accounts.ts';
 import { addControls } from '../server/controls.ts';
@@ -15,6 +16,11 @@ const stack = await createTestStack(
   process.argv.includes('--no-desk') ? { caseDesk: null } : {},
 );
 addControls(stack);
+if (process.argv.includes('--no-history')) {
+  stack.amazon.reportTwists.set(ALL_ORDERS_REPORT.type, () => ({
+    status: 'CANCELLED',
+  }));
+}
 
 stack.app.post(
   '/dev/accounts',

@@ -21,8 +21,11 @@ export interface ServerProcess {
 
 const HISTORY_DAYS = 5;
 
+/** With `--no-history`, Amazon withholds the orders report, so no first sync ends. */
+export type ServerFlag = '--preview' | '--no-desk' | '--no-history';
+
 export async function startServerProcess(
-  ...flags: ('--preview' | '--no-desk')[]
+  ...flags: ServerFlag[]
 ): Promise<ServerProcess> {
   const child = fork('dev/testing/serve.ts', flags, {
     execArgv: ['--import', 'tsx'],

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import type { ServerProcess } from '../../dev/testing/serverProcess.ts';
 import { de } from '../../src/shared/i18n/de/index.ts';
@@ -47,6 +47,26 @@ function scaledText(scale: number): string {
   ).join('\n');
 }
 
+/** Controls that lack a role, a name or 44 points to touch. */
+function poorControls(page: Page): Promise<string[]> {
+  return page
+    .locator('#root :is([tabindex="0"], input, textarea):visible')
+    .evaluateAll((controls: HTMLElement[]) =>
+      controls
+        .filter(control => {
+          const hasRole = control.role !== null || control.tagName !== 'DIV';
+          const isLargeEnough =
+            Math.min(control.offsetWidth, control.offsetHeight) >= 44;
+          return (
+            !hasRole ||
+            !isLargeEnough ||
+            !(control.ariaLabel || control.textContent)
+          );
+        })
+        .map(control => control.outerHTML.slice(0, 200)),
+    );
+}
+
 interface Tour {
   page: Page;
   server: ServerProcess;
@@ -75,6 +95,7 @@ export function tour(title: string, walk: (tour: Tour) => Promise<void>): void {
           }
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({ path: `screenshots/${look}/${name}.png` });
+          expect.soft(await poorControls(page), `on ${name}`).toEqual([]);
         }
 
         async function shootLong(name: string): Promise<void> {

@@ -21,7 +21,11 @@ import type { Services } from '../../../src/services/services';
 import { createFakes } from '../../app/fakes';
 import { createFakeScanner } from '../../app/fakeScanner';
 import { DevApp } from '../../app/register';
-import { startServerProcess, type ServerProcess } from '../serverProcess';
+import {
+  startServerProcess,
+  type ServerFlag,
+  type ServerProcess,
+} from '../serverProcess';
 import { startNetwork, type Network } from './network';
 
 // The native component tree on a phone that each test gets new, against the real server.
@@ -47,7 +51,7 @@ export const device: {
   tapNotification?: (target: NotificationTarget) => void;
 } = { tokens: null, clipboard: '', notifications: [] };
 
-export function setUpPhone(...serverFlags: '--no-desk'[]): void {
+export function setUpPhone(...serverFlags: ServerFlag[]): void {
   beforeAll(async () => {
     server = await startServerProcess(...serverFlags);
     network = await startNetwork(server.url);

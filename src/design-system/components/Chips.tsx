@@ -77,11 +77,11 @@ export function Chips<Value>({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  group: { rowGap: 0, columnGap: 6 },
+  group: { rowGap: 0, columnGap: space.xs },
   chip: {
     borderRadius: radius.pill,
     borderWidth: 1,
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     paddingVertical: space.sm,
   },
 });

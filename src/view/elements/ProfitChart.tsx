@@ -45,7 +45,7 @@ function Plot({
       width={plotWidth}
       height={HEIGHT}
       initialSpacing={isSingleDay ? plotWidth / 2 : EDGE}
-      spacing={isSingleDay ? 0 : (plotWidth - 2 * EDGE) / (days.length - 1)}
+      spacing={isSingleDay ? EDGE : (plotWidth - 2 * EDGE) / (days.length - 1)}
       endSpacing={0}
       disableScroll
       maxValue={span}

@@ -28,15 +28,15 @@ export function BehindSheets({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Scrim(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useWords();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessible={false}
-      accessibilityLabel={null}
-      accessibilityRole={null}
+      accessibilityLabel={t('common.cancel')}
+      accessibilityHint={t('common.close')}
     />
   );
 }

@@ -17,7 +17,7 @@ export const figures = {
       '7d': '7 Tage',
       '30d': '30 Tage',
       month: 'Monat',
-      custom: 'Eigener',
+      custom: 'Von–bis',
     },
     choosePeriod: 'Zeitraum wählen',
     from: 'Von',

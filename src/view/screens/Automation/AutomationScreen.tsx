@@ -11,7 +11,7 @@ import { useOnline } from '../../../hooks/requests';
 import { useAutomation, useSaveAutomation } from '../../../hooks/settings';
 import { useWords } from '../../../hooks/useWords';
 import { readTypedCount } from '../../../shared/utils/typedCount';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { DiscardGuard } from '../../elements/DiscardGuard';
 import { Screen } from '../../elements/Screen';
 import { StepperField } from '../../elements/StepperField';

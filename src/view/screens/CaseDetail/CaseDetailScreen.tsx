@@ -7,7 +7,7 @@ import { Card } from '../../../design-system/surfaces/Card';
 import { useCase } from '../../../hooks/cases';
 import { useWords } from '../../../hooks/useWords';
 import type { ScreenProps } from '../../../navigation/routes';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { CaseStatus, statusOfCase } from '../../elements/CaseStatus';
 import { MissingPriceNotice } from '../../elements/MissingPriceNotice';
 import { Screen } from '../../elements/Screen';

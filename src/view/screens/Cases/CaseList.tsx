@@ -10,7 +10,7 @@ import { Hero } from '../../../design-system/surfaces/Hero';
 import { useCases } from '../../../hooks/cases';
 import { useWords } from '../../../hooks/useWords';
 import { joinFacts } from '../../../shared/utils/format';
-import { ListBody } from '../../elements/Body';
+import { ListBody } from '../../elements/ListBody';
 import { CaseStatus, statusOfCase } from '../../elements/CaseStatus';
 
 function CaseCard({

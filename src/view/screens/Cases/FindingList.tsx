@@ -12,7 +12,7 @@ import { useApproveFinding, useFindings } from '../../../hooks/losses';
 import { useAutomation } from '../../../hooks/settings';
 import { useWords } from '../../../hooks/useWords';
 import { joinFacts } from '../../../shared/utils/format';
-import { ListBody } from '../../elements/Body';
+import { ListBody } from '../../elements/ListBody';
 import { MissingPriceNotice } from '../../elements/MissingPriceNotice';
 import { ProductLine } from '../../elements/ProductLine';
 import { ClaimableTotal } from './ClaimableTotal';

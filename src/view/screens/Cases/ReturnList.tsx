@@ -9,7 +9,7 @@ import { useToast } from '../../../design-system/surfaces/Toast';
 import { useCreateCase, useReturns } from '../../../hooks/losses';
 import { useWords } from '../../../hooks/useWords';
 import { joinFacts } from '../../../shared/utils/format';
-import { ListBody } from '../../elements/Body';
+import { ListBody } from '../../elements/ListBody';
 import { ProductLine } from '../../elements/ProductLine';
 import { ClaimableTotal } from './ClaimableTotal';
 import { LossActions, LossHead, WINDOW_STATUSES } from './LossParts';

@@ -9,7 +9,7 @@ import { useDiscardImport, useImport } from '../../../hooks/imports';
 import { useQueuedWrites, useWithQueuedEdits } from '../../../hooks/purchases';
 import { useWords } from '../../../hooks/useWords';
 import type { ScreenProps } from '../../../navigation/routes';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { ConfirmButton } from '../../elements/ConfirmButton';
 import { PurchaseRow } from '../../elements/PurchaseRow';
 import { Screen } from '../../elements/Screen';

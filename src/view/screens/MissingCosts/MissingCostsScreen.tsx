@@ -8,7 +8,7 @@ import { useMissingCosts } from '../../../hooks/overview';
 import { useQueuedWrites } from '../../../hooks/purchases';
 import { useWords } from '../../../hooks/useWords';
 import type { ScreenProps } from '../../../navigation/routes';
-import { ListBody } from '../../elements/Body';
+import { ListBody } from '../../elements/ListBody';
 import { ProductLine } from '../../elements/ProductLine';
 import { Screen } from '../../elements/Screen';
 

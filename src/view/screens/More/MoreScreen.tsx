@@ -14,7 +14,7 @@ import {
   changePreferences,
   usePreferences,
 } from '../../../shared/services/preferences';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { LeaveButton } from '../../elements/LeaveButton';
 import { Screen } from '../../elements/Screen';
 import { SyncNotice } from '../../elements/SyncNotice';

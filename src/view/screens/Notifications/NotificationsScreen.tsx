@@ -12,7 +12,7 @@ import {
 import { useWords } from '../../../hooks/useWords';
 import type { ScreenProps } from '../../../navigation/routes';
 import { zoneName } from '../../../shared/utils/format';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { Screen } from '../../elements/Screen';
 
 const ICONS: Record<NotificationType, IconName> = {

@@ -8,7 +8,7 @@ import { useToast } from '../../../design-system/surfaces/Toast';
 import { useOrderMail, useRenewOrderMail } from '../../../hooks/imports';
 import { useWords } from '../../../hooks/useWords';
 import { useServices } from '../../../shared/context/contexts';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { ConfirmButton } from '../../elements/ConfirmButton';
 import { Screen } from '../../elements/Screen';
 

@@ -4,7 +4,7 @@ import { Chips } from '../../../design-system/components/Chips';
 import { Column } from '../../../design-system/components/Layout';
 import { useOverview } from '../../../hooks/overview';
 import { useWords } from '../../../hooks/useWords';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { Screen } from '../../elements/Screen';
 import { SyncNotice } from '../../elements/SyncNotice';
 import { OverviewFigures } from './OverviewFigures';

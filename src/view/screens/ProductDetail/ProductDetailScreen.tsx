@@ -6,7 +6,7 @@ import { useProduct } from '../../../hooks/products';
 import { useWords } from '../../../hooks/useWords';
 import type { ScreenProps } from '../../../navigation/routes';
 import { joinFacts } from '../../../shared/utils/format';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { ProductLine } from '../../elements/ProductLine';
 import { ProductStatusBadge } from '../../elements/ProductStatusBadge';
 import { ProfitChart } from '../../elements/ProfitChart';

@@ -6,7 +6,7 @@ import { Column } from '../../../design-system/components/Layout';
 import { useProductCounts, useProducts } from '../../../hooks/products';
 import { useWords } from '../../../hooks/useWords';
 import { joinFacts } from '../../../shared/utils/format';
-import { ListBody } from '../../elements/Body';
+import { ListBody, NoMatch } from '../../elements/ListBody';
 import { Screen } from '../../elements/Screen';
 import { SearchField } from '../../elements/SearchField';
 import { SyncNotice } from '../../elements/SyncNotice';
@@ -51,11 +51,7 @@ export function ProductsScreen(): ReactNode {
         }
         empty={
           search || status ? (
-            <EmptyState
-              icon="search"
-              title={t('common.noMatch')}
-              text={t('common.noMatchText')}
-            />
+            <NoMatch />
           ) : (
             <EmptyState
               icon="product"

@@ -13,6 +13,7 @@ import { ReviewBadge } from './ImportedLine';
 import type { Editor } from './usePurchaseEditor';
 
 interface OfferProps {
+  isNew: boolean;
   date: string;
   uncostedSince: string;
   onChange(day: string): void;
@@ -20,6 +21,7 @@ interface OfferProps {
 
 /** A purchase gives a price only to what was sold on or after its date. */
 function EarlierDateOffer({
+  isNew,
   date,
   uncostedSince,
   onChange,
@@ -38,7 +40,7 @@ function EarlierDateOffer({
       />
     );
   }
-  if (date === today()) {
+  if (!isNew || date === today()) {
     return null;
   }
   return (
@@ -71,6 +73,7 @@ export function DetailFields({ editor }: { editor: Editor }): ReactNode {
       />
       {uncostedSince !== undefined && (
         <EarlierDateOffer
+          isNew={!editor.edited}
           date={date.value}
           uncostedSince={uncostedSince}
           onChange={date.onChange}

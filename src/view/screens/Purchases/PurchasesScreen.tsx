@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { EmptyState } from '../../../design-system/components/EmptyState';
 import { usePurchases } from '../../../hooks/purchases';
 import { useWords } from '../../../hooks/useWords';
-import { ListBody } from '../../elements/Body';
+import { ListBody, NoMatch } from '../../elements/ListBody';
 import { PurchaseRow } from '../../elements/PurchaseRow';
 import { Screen } from '../../elements/Screen';
 import { SearchField } from '../../elements/SearchField';
@@ -29,11 +29,7 @@ export function PurchasesScreen(): ReactNode {
         }
         empty={
           search ? (
-            <EmptyState
-              icon="search"
-              title={t('common.noMatch')}
-              text={t('common.noMatchText')}
-            />
+            <NoMatch />
           ) : (
             <EmptyState
               icon="purchases"

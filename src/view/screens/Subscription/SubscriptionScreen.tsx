@@ -10,7 +10,7 @@ import {
   type BillingService,
   type Plan,
 } from '../../../services/billing';
-import { ReadBody } from '../../elements/Body';
+import { ReadBody } from '../../elements/ReadBody';
 import { Screen } from '../../elements/Screen';
 
 export function SubscriptionScreen({

@@ -9,7 +9,7 @@ import {
 import { useWords } from '../../../hooks/useWords';
 import type { ScreenProps } from '../../../navigation/routes';
 import { zoneName } from '../../../shared/utils/format';
-import { ListBody } from '../../elements/Body';
+import { ListBody } from '../../elements/ListBody';
 import { Screen } from '../../elements/Screen';
 import { SearchField } from '../../elements/SearchField';
 
