@@ -35,7 +35,7 @@ export function createPool(databaseUrl: string, log: Logger): pg.Pool {
     max: MAX_CONNECTIONS,
     types,
     // Compiling a query takes PostgreSQL longer than running ours does.
-    options: '-c jit=off',
+    onConnect: client => client.query('set jit = off'),
   });
   // Without listeners, a restart of PostgreSQL would end this process.
   const report = (err: Error) =>
