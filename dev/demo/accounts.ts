@@ -31,27 +31,28 @@ async function recordPurchases(
   const products = DEMO_PRODUCTS.filter(
     product => product.sku !== UNCOSTED_SKU,
   );
-  for (const [index, { asin, cost, salesPerDay }] of products.entries()) {
+  // All at once, so that the work that each of them asks for is done together.
+  const writes = products.flatMap(({ asin, cost, salesPerDay }, index) => {
     const restock = { daysAgo: 3 + index * 4, factor: '1.04' };
-    for (const { daysAgo, factor } of [
-      { daysAgo: 380, factor: '1' },
-      restock,
-    ]) {
-      const purchase = newPurchaseSchema.parse({
-        identifier: asin,
-        quantity: Math.ceil(salesPerDay * 20) * 12,
-        unitCostNet: toUnitCost(Big(cost).times(factor).round(2)),
-        vatRate: '0.19',
-        supplier: SUPPLIERS[index % SUPPLIERS.length],
-        date: addDays(today, -daysAgo),
-      });
-      await createPurchase(
-        context,
-        { sellerId, id: `${sellerId}-${index}-${daysAgo}` },
-        purchase,
-      );
-    }
-  }
+    return [{ daysAgo: 380, factor: '1' }, restock].map(
+      ({ daysAgo, factor }) => {
+        const purchase = newPurchaseSchema.parse({
+          identifier: asin,
+          quantity: Math.ceil(salesPerDay * 20) * 12,
+          unitCostNet: toUnitCost(Big(cost).times(factor).round(2)),
+          vatRate: '0.19',
+          supplier: SUPPLIERS[index % SUPPLIERS.length],
+          date: addDays(today, -daysAgo),
+        });
+        return createPurchase(
+          context,
+          { sellerId, id: `${sellerId}-${index}-${daysAgo}` },
+          purchase,
+        );
+      },
+    );
+  });
+  await Promise.all(writes);
 }
 
 async function claimReturn(
