@@ -6,6 +6,7 @@ import type {
 } from './amazon/transport/connector.ts';
 import type { CaseDesk } from './cases/desk.ts';
 import type { Database } from './db/database.ts';
+import type { DocumentReader } from './documents/documentReader.ts';
 import type { Mailer } from './mailer.ts';
 import type { Clock } from './time.ts';
 
@@ -37,6 +38,7 @@ export interface ServerSetup {
 export interface Context extends ServerSetup {
   db: Database;
   amazon: AmazonConnector;
+  documents: DocumentReader;
   /** Aborts when the server shuts down. */
   stopping: AbortSignal;
 }

@@ -4,6 +4,7 @@ import { buildApp } from './app.ts';
 import type { Context, ServerSetup } from './context.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
+import { createDocumentReader } from './documents/documentReader.ts';
 import type { App } from './http/app.ts';
 import { startMailReceiver } from './imports/mailReceiver.ts';
 import { ROUTINES } from './jobs/routines.ts';
@@ -26,9 +27,16 @@ export async function createServer(setup: ServerSetup): Promise<Server> {
   // Every call to Amazon that is under way listens for the shutdown.
   setMaxListeners(0, shutdown.signal);
   const base = { ...setup, db, stopping: shutdown.signal };
-  const context = { ...base, amazon: createAmazonConnector(base) };
+  const context = {
+    ...base,
+    amazon: createAmazonConnector(base),
+    documents: createDocumentReader(),
+  };
   const app = await buildApp(context);
-  const stops: (() => Promise<void>)[] = [() => app.close()];
+  const stops: (() => Promise<void>)[] = [
+    // Requests under way still need the reader. What the worker is reading is read again later.
+    () => app.close().then(context.documents.stop),
+  ];
 
   return {
     context,

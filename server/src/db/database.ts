@@ -33,6 +33,8 @@ export function createPool(databaseUrl: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTIONS,
+    connectionTimeoutMillis: 30_000,
+    keepAlive: true,
     types,
     // Compiling a query takes PostgreSQL longer than running ours does.
     onConnect: client => client.query('set jit = off'),

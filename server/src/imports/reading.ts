@@ -19,15 +19,12 @@ import {
 const MAX_ATTEMPTS = 3;
 const PROGRESS_EVERY_MS = 500;
 
-/** The PDF, image and OCR libraries would double the time that the server takes to start. */
-const loadReaders = () => import('./readers.ts');
-
 async function readOrRefuse(
+  { documents }: Context,
   content: Buffer,
 ): Promise<PurchaseDocument | 'needsOcr'> {
-  const { readFile } = await loadReaders();
   try {
-    return await readFile(content);
+    return await documents.readFile(content);
   } catch (error) {
     throw error instanceof UnreadableDocument
       ? new Refusal(error.failure)
@@ -41,7 +38,7 @@ export async function importFile(
   sellerId: string,
   content: Buffer,
 ): Promise<Started> {
-  const document = await readOrRefuse(content);
+  const document = await readOrRefuse(context, content);
   if (document === 'needsOcr') {
     return queueImport(context, sellerId, 'invoice', content);
   }
@@ -94,15 +91,17 @@ export const documentsRoutine: Routine = {
     }
 
     const { id, source, content, attempts } = waiting;
-    const { readMail, readScan } = await loadReaders();
     try {
       if (!content || attempts > MAX_ATTEMPTS) {
         throw new UnreadableDocument('brokenFile');
       }
       const document =
         source === 'email'
-          ? await readMail(content)
-          : await readScan(content, progressReporter(context, id));
+          ? await context.documents.readMail(content)
+          : await context.documents.readScan(
+              content,
+              progressReporter(context, id),
+            );
       await db
         .transaction()
         .execute(trx => finishImport(trx, sellerId, id, document));

@@ -19,8 +19,8 @@ import { earlier } from '../time.ts';
 const SALES_SPAN_DAYS = 400;
 /** Further back than the longest claim window. */
 export const LEDGER_SPAN_DAYS = 210;
-/** Amazon rebuilds these reports no more often. */
-const ASK_AGAIN_AFTER = { hours: 4 };
+/** A failure can be Amazon's way of saying that we ask too often. */
+const ASK_AGAIN_AFTER = { minutes: 30 };
 
 interface ReportSync<Row> {
   name: RoutineName;

@@ -27,7 +27,7 @@ export interface AmazonConnector {
 }
 
 export function createAmazonConnector(
-  context: Omit<Context, 'amazon'>,
+  context: Omit<Context, 'amazon' | 'documents'>,
 ): AmazonConnector {
   const { db, clock, stopping, amazonSettings: settings } = context;
   const common = { apiUrl: settings.apiUrl, pace: settings.pace, stopping };
