@@ -2,6 +2,7 @@ import { MARKETS, type Market } from '@margenfox/contract';
 import { fetchMarkets } from '../amazon/marketplaces.ts';
 import type { Database } from '../db/database.ts';
 import type { Routine } from '../jobs/routine.ts';
+import { estimateAnew } from '../sales/estimateAnew.ts';
 import { earlier } from '../time.ts';
 import { loadSeller, updateSeller } from './seller.ts';
 
@@ -21,7 +22,6 @@ export const homeMarketRoutine: Routine = {
   name: 'homeMarket',
   lane: 'slow',
   every: { days: 1 },
-  follows: ['history'],
   async run({ db, clock }, sellerId) {
     const busiest = await db
       .selectFrom('sales')
@@ -32,8 +32,12 @@ export const homeMarketRoutine: Routine = {
       .orderBy(eb => eb.fn.sum('units'), 'desc')
       .orderBy('market')
       .executeTakeFirst();
-    if (busiest) {
-      await updateSeller(db, sellerId, { homeMarket: busiest.market });
+    const { homeMarket } = await loadSeller(db, sellerId);
+    if (busiest && busiest.market !== homeMarket) {
+      await db.transaction().execute(async trx => {
+        await updateSeller(trx, sellerId, { homeMarket: busiest.market });
+        await estimateAnew(trx, sellerId);
+      });
     }
   },
 };

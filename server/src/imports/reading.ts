@@ -7,13 +7,8 @@ import {
 } from '../documents/document.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Routine } from '../jobs/routine.ts';
-import {
-  failImport,
-  finishImport,
-  queueImport,
-  startImport,
-  type Started,
-} from './store.ts';
+import { finishImport } from './lines.ts';
+import { failImport, queueImport, startImport, type Started } from './store.ts';
 
 /** A document that brings the worker down this often is given up. */
 const MAX_ATTEMPTS = 3;

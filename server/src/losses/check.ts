@@ -96,7 +96,6 @@ export const lossCheckRoutine: Routine = {
     ...FINDING_REPORTS,
     'inboundShipments',
     'finances',
-    'history',
     'homeMarket',
   ],
   run: (context, sellerId) =>

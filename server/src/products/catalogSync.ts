@@ -60,7 +60,7 @@ async function storeItems(
 export const catalogRoutine: Routine = {
   name: 'catalog',
   lane: 'slow',
-  follows: ['listings', 'history', 'orders'],
+  follows: ['listings', 'orders'],
   async run({ db, amazon }, sellerId) {
     const { homeMarket, marketplaces } = await loadSeller(db, sellerId);
     const client = await amazon.clientFor(sellerId);

@@ -5,20 +5,18 @@ import {
 } from '@margenfox/contract';
 import { chunk } from 'es-toolkit';
 import type { Database } from '../db/database.ts';
-import { lock, lockAsins } from '../db/locks.ts';
+import { lockAsins } from '../db/locks.ts';
 import { BATCH_SIZE } from '../db/rows.ts';
 import { Refusal } from '../http/refusal.ts';
-import { requestRoutines } from '../jobs/schedule.ts';
+import { estimateAnew } from '../sales/estimateAnew.ts';
 import { writeSales } from '../sales/writeSales.ts';
 
-/** The market's sales that Amazon has not posted yet are estimated anew. */
 export async function chooseStock(
   db: Database,
   sellerId: string,
   choice: StockChoice,
 ): Promise<void> {
   await db.transaction().execute(async trx => {
-    await lock(trx, sellerId, 'sales');
     await trx
       .insertInto('stockChoices')
       .values({ sellerId, ...choice })
@@ -26,13 +24,7 @@ export async function chooseStock(
         conflict.columns(['sellerId', 'market']).doUpdateSet(choice),
       )
       .execute();
-    await trx
-      .updateTable('sales')
-      .set({ unitFeeEstimate: null, estimateAskedAt: null })
-      .where(eb => eb.and({ sellerId, market: choice.market }))
-      .where('unpostedUnits', '>', 0)
-      .execute();
-    await requestRoutines(trx, sellerId, ['feeEstimates']);
+    await estimateAnew(trx, sellerId);
   });
 }
 

@@ -1,6 +1,6 @@
-import { sumOf, toCents } from '@margenfox/contract';
+import { sumOf, toCents, type Market } from '@margenfox/contract';
 import Big from 'big.js';
-import { chunk, uniqBy } from 'es-toolkit';
+import { chunk, isEqual, uniqBy } from 'es-toolkit';
 import { localStockMarkets } from '../account/markets.ts';
 import { fetchFees } from '../amazon/fees.ts';
 import { AMAZON_BATCH_SIZE } from '../amazon/fields.ts';
@@ -50,11 +50,11 @@ function salesWithoutFees(
 }
 
 async function askAmazon(
-  { db, amazon }: Context,
+  { amazon }: Context,
   sellerId: string,
   sales: Sale[],
+  localMarkets: Market[],
 ): Promise<Map<string, string | null>> {
-  const localMarkets = await localStockMarkets(db, sellerId);
   const answers = await fetchFees(
     await amazon.clientFor(sellerId),
     sales.map(sale => ({
@@ -84,11 +84,15 @@ export const feeEstimatesRoutine: Routine = {
     if (!batch) {
       return undefined;
     }
-    const estimates = await askAmazon(context, sellerId, batch);
+    const localMarkets = await localStockMarkets(db, sellerId);
+    const estimates = await askAmazon(context, sellerId, batch, localMarkets);
 
     await db.transaction().execute(async trx => {
       await lock(trx, sellerId, 'sales');
-      // Read again: a sale can have changed while Amazon answered.
+      // Read again: the stock or a sale can have changed while Amazon answered.
+      if (!isEqual(localMarkets, await localStockMarkets(trx, sellerId))) {
+        return;
+      }
       const current = await salesOfOrders(trx, sellerId, waiting);
       const estimated = current
         .filter(sale => estimates.has(estimateKeyOf(sale)))

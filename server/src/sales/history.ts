@@ -7,6 +7,7 @@ import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { readReport } from '../jobs/reportReads.ts';
 import type { Routine } from '../jobs/routine.ts';
+import { requestRoutines } from '../jobs/schedule.ts';
 import { earlier, later, type TimeSpan } from '../time.ts';
 import { storeOrderLines, syncPostings } from './store.ts';
 
@@ -101,7 +102,12 @@ export const historyRoutine: Routine = {
     await updateSeller(db, sellerId, {
       historyFrom: reached.at(-1)?.from ?? null,
     });
-    if (windows.some(isDue)) {
+    const hasMore = windows.some(isDue);
+    // What builds on the sales is worked out for the newest window, and again for the whole.
+    if (reached.length === 1 || !hasMore) {
+      await requestRoutines(db, sellerId, ['homeMarket', 'catalog']);
+    }
+    if (hasMore) {
       return clock.now();
     }
     return reached.length < WINDOWS
