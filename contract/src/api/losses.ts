@@ -12,7 +12,7 @@ export const findingTypeSchema = z.enum([
 ]);
 export type FindingType = z.infer<typeof findingTypeSchema>;
 
-export const returnTypeSchema = z.enum(['notReturned', 'returnedDamaged']);
+const returnTypeSchema = z.enum(['notReturned', 'returnedDamaged']);
 
 export const caseTypeSchema = z.enum([
   ...findingTypeSchema.options,

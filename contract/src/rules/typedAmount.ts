@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-export const MAX_UNIT_COST = '999999';
+const MAX_UNIT_COST = '999999';
 
 export type AmountFault =
   'notAnAmount' | 'ambiguousAmount' | 'tooManyDecimals' | 'amountTooLarge';

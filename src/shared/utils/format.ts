@@ -3,7 +3,7 @@ import Big, { type BigSource } from 'big.js';
 import { parseISO } from 'date-fns/parseISO';
 
 /** What is unknown shows as this, never as 0. */
-export const UNKNOWN = '–';
+const UNKNOWN = '–';
 
 export interface Format {
   locale: string;
