@@ -1,29 +1,31 @@
-import workerpool from 'workerpool';
 import { UnreadableDocument } from './document.ts';
+import type { ReadRequest } from './readerChild.ts';
 import { readFile } from './readFile.ts';
 import { readMail } from './readMail.ts';
 import { readScan } from './readScan.ts';
 
-// The entry of the child processes that `documentReader.ts` starts.
+// The entry of the child process that `readerChild.ts` starts. It reports
+// progress as numbers, and then answers once.
 
-/** Answers as JSON, since neither big.js nor an error's class survives the way to the parent. */
-function answering(
-  read: (bytes: Buffer) => Promise<unknown>,
-): (bytes: Buffer) => Promise<string> {
-  return async bytes => {
-    try {
-      return JSON.stringify({ result: await read(bytes) });
-    } catch (error) {
-      if (error instanceof UnreadableDocument) {
-        return JSON.stringify({ failure: error.failure });
-      }
-      throw error;
+const READERS = { readFile, readScan, readMail };
+
+async function answerTo({ method, bytes }: ReadRequest): Promise<object> {
+  try {
+    return {
+      result: await READERS[method](bytes, fraction =>
+        process.send?.(fraction),
+      ),
+    };
+  } catch (error) {
+    if (error instanceof UnreadableDocument) {
+      return { failure: error.failure };
     }
-  };
+    throw error;
+  }
 }
 
-workerpool.worker({
-  readFile: answering(readFile),
-  readScan: answering(bytes => readScan(bytes, workerpool.workerEmit)),
-  readMail: answering(readMail),
-});
+// As JSON, since neither big.js nor an error's class survives the way to the parent.
+process.on('message', async (request: ReadRequest) =>
+  process.send?.(JSON.stringify(await answerTo(request))),
+);
+process.on('disconnect', () => process.exit());
