@@ -5,7 +5,7 @@ import { ACCOUNT_KINDS, createAccount } from './demo/accounts.ts';
 import { newWorld, SAMPLE_ASIN } from './demo/catalog.ts';
 import { catchUpSales } from './demo/sales.ts';
 import logins from './logins.json' with { type: 'json' };
-import { PORTS } from './ports.ts';
+import { expectFreePorts, PORTS } from './ports.ts';
 import { startPreview } from './preview/serve.ts';
 import samples from './samples.json' with { type: 'json' };
 import { createClock } from './server/clock.ts';
@@ -43,10 +43,12 @@ function printGuide(): void {
   console.log(`\n${lines.join('\n')}\n`);
 }
 
-await ensureDatabase(DEV_DATABASE_URL).catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+await Promise.all([expectFreePorts(), ensureDatabase(DEV_DATABASE_URL)]).catch(
+  (error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  },
+);
 
 const saved = await loadState(DEV_DATABASE_URL);
 const world = saved?.world ?? newWorld();
@@ -106,5 +108,6 @@ closeWithGrace(async ({ err }) => {
   await stack.stop();
 });
 
+console.log('Building the preview, which can take a minute the first time…');
 await startPreview(PORTS.preview, stack.url);
 printGuide();
