@@ -99,6 +99,7 @@ export function tour(title: string, walk: (tour: Tour) => Promise<void>): void {
         }
 
         async function shootLong(name: string): Promise<void> {
+          await page.waitForTimeout(SETTLE_MS);
           await page.setViewportSize({ width, height: 2 * viewport.height });
           await shoot(`${name}-long`);
           await page.setViewportSize(viewport);

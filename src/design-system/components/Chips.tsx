@@ -31,7 +31,7 @@ export function Chips<Value>({
   const { colors, gutter } = useTheme();
 
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.group}>
+    <Row gap="xs" role="radiogroup" aria-label={label} wrap={wrap}>
       {options.map(option => {
         const isChosen = option.value === chosen;
         const surface = {
@@ -77,11 +77,10 @@ export function Chips<Value>({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  group: { rowGap: 0, columnGap: space.xs },
   chip: {
     borderRadius: radius.pill,
     borderWidth: 1,
-    paddingHorizontal: 9,
+    paddingHorizontal: 10,
     paddingVertical: space.sm,
   },
 });

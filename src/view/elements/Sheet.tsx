@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -41,6 +42,18 @@ function Scrim(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** Also closes the sheet itself, which stays on screen if the window changes size while it leaves. */
+function CloseButton({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useWords();
+  const sheet = useBottomSheet();
+
+  function close(): void {
+    sheet.forceClose();
+    onClose();
+  }
+  return <IconButton icon="close" label={t('common.close')} onPress={close} />;
+}
+
 function useAndroidBack(onBack: () => void): void {
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -63,7 +76,6 @@ interface Props {
 /** Shown for as long as it is mounted. Its content is drawn above the navigator, and cannot use its hooks. */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { colors } = useTheme();
-  const { t } = useWords();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   useAndroidBack(onClose);
@@ -97,11 +109,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             <Text variant="screenTitle" role="heading">
               {title}
             </Text>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              onPress={onClose}
-            />
+            <CloseButton onClose={onClose} />
           </Row>
           {children}
         </Column>
