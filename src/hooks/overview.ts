@@ -27,7 +27,7 @@ export function useMissingCosts(): ListRead<MissingCost> {
   return useList('/missing-costs', missingCostSchema);
 }
 
-/** The sales of one product that no purchase covers, if it has any. */
+/** The sales of one product that no purchase covers. */
 export function useUncostedSales(
   identifier: string | null,
 ): MissingCost | undefined {
