@@ -6,7 +6,7 @@ import {
   type PurchaseDocument,
 } from '../documents/document.ts';
 import { Refusal } from '../http/refusal.ts';
-import type { Routine } from '../jobs/routine.ts';
+import { AT_ONCE, type Routine } from '../jobs/routine.ts';
 import { finishImport } from './lines.ts';
 import { failImport, queueImport, startImport, type Started } from './store.ts';
 
@@ -68,7 +68,7 @@ export const documentsRoutine: Routine = {
   name: 'documents',
   lane: 'documents',
   async run(context, sellerId) {
-    const { db, clock } = context;
+    const { db } = context;
     const oldest = db
       .selectFrom('imports')
       .select('id')
@@ -106,6 +106,6 @@ export const documentsRoutine: Routine = {
       }
       await failImport(db, id, error.failure);
     }
-    return clock.now();
+    return AT_ONCE;
   },
 };

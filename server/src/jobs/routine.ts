@@ -32,6 +32,9 @@ export type RoutineName =
   | 'reimbursementNotices'
   | 'dailySummary';
 
+/** What a run returns when it has left work for the next. */
+export const AT_ONCE = new Date(0);
+
 /** Each lane has its own workers, so a long import never holds up a new sale. */
 export type Lane = 'quick' | 'slow' | 'history' | 'documents';
 

@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 import { AMAZON_BATCH_SIZE } from '../amazon/fields.ts';
 import { fetchOffers } from '../amazon/offers.ts';
 import type { Context } from '../context.ts';
-import type { Routine } from '../jobs/routine.ts';
+import { AT_ONCE, type Routine } from '../jobs/routine.ts';
 import { earlier } from '../time.ts';
 import { storeReadings } from './offerReadings.ts';
 
@@ -69,6 +69,6 @@ export const offersRoutine: Routine = {
           storeReadings(trx, sellerId, batch, readings, clock.now()),
         );
     }
-    return due.length === LISTINGS_PER_RUN ? clock.now() : undefined;
+    return due.length === LISTINGS_PER_RUN ? AT_ONCE : undefined;
   },
 };

@@ -7,7 +7,7 @@ import { AMAZON_BATCH_SIZE } from '../amazon/fields.ts';
 import type { Context } from '../context.ts';
 import { lock } from '../db/locks.ts';
 import { BATCH_SIZE } from '../db/rows.ts';
-import type { Routine } from '../jobs/routine.ts';
+import { AT_ONCE, type Routine } from '../jobs/routine.ts';
 import { earlier } from '../time.ts';
 import { salesOfOrders, writeSales, type Sale } from './writeSales.ts';
 
@@ -103,6 +103,6 @@ export const feeEstimatesRoutine: Routine = {
         }));
       await writeSales(trx, sellerId, estimated);
     });
-    return clock.now();
+    return AT_ONCE;
   },
 };

@@ -6,7 +6,7 @@ import { ALL_ORDERS_REPORT } from '../amazon/reports/allOrders.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { readReport } from '../jobs/reportReads.ts';
-import type { Routine } from '../jobs/routine.ts';
+import { AT_ONCE, type Routine } from '../jobs/routine.ts';
 import { requestRoutines } from '../jobs/schedule.ts';
 import { earlier, later, type TimeSpan } from '../time.ts';
 import { storeOrderLines, syncPostings } from './store.ts';
@@ -108,7 +108,7 @@ export const historyRoutine: Routine = {
       await requestRoutines(db, sellerId, ['homeMarket', 'catalog']);
     }
     if (hasMore) {
-      return clock.now();
+      return AT_ONCE;
     }
     return reached.length < WINDOWS
       ? later(clock.now(), RETRY_CANCELLED_AFTER)
