@@ -21,3 +21,11 @@ test('a market that the first sync has not reached does not read as "No sales"',
 
   expect(await screen.findByText('Not read from Amazon')).toBeOnTheScreen();
 });
+
+test('returns read as not checked, and not as €0.00, until the sales are imported', async () => {
+  await tap(/^Cases/, 'tab');
+  await tap('Returns', 'radio');
+
+  await screen.findByText(/^(Not checked yet|Can be claimed now)$/);
+  expect(screen.getByText('Not checked yet')).toBeOnTheScreen();
+});

@@ -13,6 +13,7 @@ import type { Database, Tables } from '../db/database.ts';
 import { mapPage, readPage } from '../db/paging.ts';
 import type { LossKind } from '../db/tables/claims.ts';
 import { notFound } from '../http/refusal.ts';
+import { isHistoryComplete } from '../sales/history.ts';
 import { marketDayOf } from '../time.ts';
 import {
   amountFor,
@@ -175,7 +176,9 @@ export async function sumClaimable(
     ])
     .executeTakeFirstOrThrow();
 
-  const checkedAt = checkedAtOf(seller, kind);
+  // Returns come from stored sales, so until those are imported their total is unknown.
+  const lacksSales = kind === 'return' && !isHistoryComplete(seller);
+  const checkedAt = lacksSales ? null : checkedAtOf(seller, kind);
   const current = isCurrent(checkedAt, clock.now());
   const isKnown = current && (withAmount > 0 || count === 0);
   return {
