@@ -65,4 +65,10 @@ tour('states', async ({ page, server, t, shoot }) => {
   await tap(page, t('tabs.Overview'), 'tab');
   await page.getByText(t('sync.reconnect')).first().waitFor();
   await shoot('overview-disconnected');
+
+  await page.unrouteAll();
+  await page.reload();
+  await tap(page, t('tabs.Products'), 'tab');
+  await tap(page, /Milchaufschäumer/);
+  await shoot('product-disconnected');
 });

@@ -12,6 +12,7 @@ import { ProductStatusBadge } from '../../elements/ProductStatusBadge';
 import { ProfitChart } from '../../elements/ProfitChart';
 import { ProfitHero } from '../../elements/ProfitHero';
 import { Screen } from '../../elements/Screen';
+import { SyncNotice } from '../../elements/SyncNotice';
 import { BuyBox } from './BuyBox';
 import { Costs } from './Costs';
 import { Monitoring } from './Monitoring';
@@ -31,7 +32,7 @@ function Stock({ product }: { product: ProductDetail }): ReactNode {
         />
         <BillRow
           label={t('products.soldInPeriod')}
-          value={format.count(product.units)}
+          value={format.count(product.missingBefore ? null : product.units)}
         />
       </Card>
     </Section>
@@ -45,7 +46,7 @@ export function ProductDetailScreen({
   const read = useProduct(route.params.id);
   return (
     <Screen title={t('products.product')} updatedAt={read.dataUpdatedAt}>
-      <ReadBody read={read} skeleton={[76, 200, 220]}>
+      <ReadBody read={read} header={<SyncNotice />} skeleton={[76, 200, 220]}>
         {product => (
           <>
             <Card>
